@@ -1,0 +1,7 @@
+import type { AppStackParamList } from './types';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppStackParamList {}
+  }
+}
