@@ -103,6 +103,12 @@ export function createControlClient(controlUrl: string) {
     /** The `sensorUrl` of a fake phone. It answers for the sensor whose network the phone joined. */
     getSensorUrl: (phoneId: string) => `${controlUrl}/phones/${phoneId}/sensor`,
 
+    /** An `apiUrl` that drops every request while the phone is offline or on a setup network. */
+    getApiUrl: (phoneId: string) => `${controlUrl}/phones/${phoneId}/api`,
+
+    setPhoneOnline: (phoneId: string, isOnline: boolean) =>
+      post(`/phones/${phoneId}/connectivity`, { isOnline }),
+
     joinSetupNetwork: (phoneId: string, credentials: { ssid: string; password: string }) =>
       post<SetupJoinResult>(`/phones/${phoneId}/join`, credentials),
 
