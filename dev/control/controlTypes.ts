@@ -100,8 +100,10 @@ export interface MailMessage {
 /** What the preview's panel shows. */
 export interface Overview {
   inboxUrl: string;
-  logins: (Login & { description: string })[];
-  /** Sensors that have not joined a facility network or are not mounted. */
+  logins: { description: string; email: string }[];
+  /** The password of every login. */
+  password: string;
+  /** Sensors that are not attached to a motor. */
   sensors: SimulatedSensor[];
   /** Motors with a mounted sensor, in the organisations of `logins`. */
   motors: { id: string; name: string }[];
