@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ANIMATION_DURATION_MS } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+
+const BACKDROP_OPACITY = 0.6;
+
+export interface OverlayVisibilityProps {
+  isVisible: boolean;
+  /** Called after the closing animation. iOS cannot present another modal before then. */
+  onHidden?: () => void;
+}
+
+interface OverlayProps extends OverlayVisibilityProps {
+  position: 'center' | 'bottom';
+  /** Called for a backdrop tap, Android back and the VoiceOver escape gesture. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The modal behaviour that `ConfirmDialog` and `BottomSheet` share. */
+export function Overlay({ isVisible, position, onDismiss, onHidden, children }: OverlayProps) {
+  const { colors } = useTheme();
+  // Android's window dimensions exclude the system bars, which the backdrop must cover.
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+  const isSliding = position === 'bottom' && !isMotionReduced;
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      onModalHide={onHidden}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={ANIMATION_DURATION_MS}
+      animationOutTiming={ANIMATION_DURATION_MS}
+      backdropTransitionInTiming={ANIMATION_DURATION_MS}
+      backdropTransitionOutTiming={ANIMATION_DURATION_MS}
+      backdropColor={colors.scrim}
+      backdropOpacity={BACKDROP_OPACITY}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onDismiss}
+        style={[styles.container, styles[position]]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  center: { justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+});

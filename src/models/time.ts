@@ -1,0 +1,11 @@
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+/** An ISO 8601 string, or milliseconds since the epoch. */
+export type Timestamp = string | number;
+
+export function getEpochMs(timestamp: Timestamp): number {
+  return typeof timestamp === 'number' ? timestamp : Date.parse(timestamp);
+}
