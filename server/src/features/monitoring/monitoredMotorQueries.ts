@@ -1,0 +1,108 @@
+import type { Selectable } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../../database/database.js';
+import type { Motors } from '../../database/generatedSchema.js';
+import { createNotFoundError } from '../../http/apiError.js';
+import { HEALTH_BANDS } from '../health/healthBands.js';
+import { getMotorStatus, getStatusOutsideRepair, type MonitoringState } from './monitoringState.js';
+
+export interface MonitoredMotor {
+  id: string;
+  orgId: string;
+  name: string;
+  state: MonitoringState;
+}
+
+export interface SensorRef {
+  orgId: string;
+  id: string;
+}
+
+const MOTOR_COLUMNS = [
+  'id',
+  'orgId',
+  'name',
+  'learningStage',
+  'stageStartedAt',
+  'stageEtaAt',
+  'stageReadingCount',
+  'learningStartedAt',
+  'relearning',
+  'modes',
+  'recentBands',
+  'alertedBand',
+  'unmatchedReadingCount',
+  'hasOpenModeChange',
+  'modeChangeIgnored',
+  'repairStartedAt',
+  'lastRepairEndedAt',
+  'offlineAlerted',
+  'lowBatteryAlerted',
+  'latestReadingAt',
+] as const;
+
+type MotorRow = Pick<Selectable<Motors>, (typeof MOTOR_COLUMNS)[number]>;
+
+const storedModesSchema = z.array(
+  z.object({ rpm: z.number(), loadPct: z.number(), baselineMmS: z.number(), generation: z.int() }),
+);
+const storedBandsSchema = z.array(z.enum(HEALTH_BANDS));
+
+function toMonitoredMotor({ id, orgId, name, ...columns }: MotorRow): MonitoredMotor {
+  const modes = storedModesSchema.parse(columns.modes);
+  const recentBands = storedBandsSchema.parse(columns.recentBands);
+  return { id, orgId, name, state: { ...columns, modes, recentBands } };
+}
+
+function selectMotor(db: Database, id: string) {
+  return db.selectFrom('motors').select(MOTOR_COLUMNS).where('id', '=', id);
+}
+
+export async function getMonitoredMotor(db: Database, orgId: string, id: string) {
+  const row = await selectMotor(db, id)
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Motor', id));
+  return toMonitoredMotor(row);
+}
+
+/** The row lock serialises a motor's reports and commands, across server processes. */
+export async function lockMotor(db: Database, orgId: string, id: string) {
+  const row = await selectMotor(db, id)
+    .where('orgId', '=', orgId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Motor', id));
+  return toMonitoredMotor(row);
+}
+
+/** For an `id` that comes from a stored row, and therefore needs no ownership check. */
+export async function lockMotorById(db: Database, id: string) {
+  return toMonitoredMotor(await selectMotor(db, id).forNoKeyUpdate().executeTakeFirstOrThrow());
+}
+
+/** Locks the sensor and then its motor. Every transaction uses this order, to avoid deadlocks. */
+export async function lockSensorWithMotor(db: Database, { orgId, id }: SensorRef) {
+  const sensor = await db
+    .selectFrom('sensors')
+    .select(['motorId', 'mountedAt', 'keyHash', 'pendingKeyHash'])
+    .select(['lastReportAt', 'reportedIntervalMin'])
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return (
+    sensor && { ...sensor, motor: sensor.motorId ? await lockMotorById(db, sensor.motorId) : null }
+  );
+}
+
+export function buildStateUpdate(db: Database, id: string, state: MonitoringState, now: Date) {
+  return db
+    .updateTable('motors')
+    .set({
+      ...state,
+      modes: JSON.stringify(state.modes),
+      status: getMotorStatus(state),
+      statusAfterRepair: state.repairStartedAt && getStatusOutsideRepair(state),
+      updatedAt: now,
+    })
+    .where('id', '=', id);
+}
