@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ChartsScreen } from '../screens/charts/ChartsScreen';
+import { LocationsScreen } from '../screens/locations/LocationsScreen';
+import { MotorDetailScreen } from '../screens/motorDetail/MotorDetailScreen';
+import { MotorFormScreen } from '../screens/motorForm/MotorFormScreen';
+import { SensorDetailScreen } from '../screens/sensorDetail/SensorDetailScreen';
+import { useCacheRefresh } from '../stores/api/useCacheRefresh';
+import { TabNavigator } from './TabNavigator';
+import type { AppStackParamList } from './types';
+import { useRefusedWriteMessage } from '../screens/shared/sync/useRefusedWriteMessage';
+import { WizardNavigator } from './WizardNavigator';
+
+const Stack = createNativeStackNavigator<AppStackParamList>();
+
+export function AppNavigator() {
+  useCacheRefresh();
+  useRefusedWriteMessage();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="MotorDetail" component={MotorDetailScreen} />
+      <Stack.Screen
+        name="Charts"
+        component={ChartsScreen}
+        // The full-screen back swipe of iOS 26 would take the pan gesture from the chart.
+        options={{ orientation: 'default', fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="MotorForm" component={MotorFormScreen} />
+      <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
+      <Stack.Screen name="Locations" component={LocationsScreen} />
+      <Stack.Screen
+        name="Wizard"
+        component={WizardNavigator}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { generatedApi, type AlertPage } from './generatedApi';
+
+const LIVE_QUERY = { providesTags: ['ServerData' as const] };
+
+export const api = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getCurrentUser: LIVE_QUERY,
+      getNotificationPrefs: LIVE_QUERY,
+      listHierarchyNodes: LIVE_QUERY,
+      listMotors: LIVE_QUERY,
+      getMotor: LIVE_QUERY,
+      listSensors: LIVE_QUERY,
+      getSensor: LIVE_QUERY,
+      listReadings: LIVE_QUERY,
+      getMotorTimeline: LIVE_QUERY,
+      getLatestCapture: LIVE_QUERY,
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listAlertPages: build.infiniteQuery<AlertPage, undefined, string | null>({
+        ...LIVE_QUERY,
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (lastPage) => lastPage.nextCursor,
+        },
+        query: ({ pageParam }) => ({ url: '/alerts', params: { cursor: pageParam } }),
+      }),
+    }),
+  });
+
+/** Returns the action that refetches everything that a mounted screen shows. */
+export function refreshServerData() {
+  return api.util.invalidateTags(['ServerData']);
+}
