@@ -1,0 +1,34 @@
+import { runInTransaction } from '../../database/database.js';
+import { ApiError } from '../../http/apiError.js';
+import type { Services } from '../../services.js';
+import { findActiveUserByEmail, getUser } from '../account/users.js';
+import type { Credentials, LoginResult } from './authSchemas.js';
+import { verifyPassword } from './passwords.js';
+import { consumeAttempt, refundAttempt, type RateLimitCounter } from './rateLimits.js';
+import { createSession } from './sessions.js';
+
+export async function logIn(
+  { db, pool, clock, config }: Services,
+  { email, password }: Credentials,
+  ipAddress: string,
+): Promise<LoginResult> {
+  // Counted before the check, so that concurrent attempts cannot exceed a limit.
+  const counters: RateLimitCounter[] = [
+    { limit: 'loginByAccountAndAddress', key: `${email} ${ipAddress}` },
+    { limit: 'loginByAddress', key: ipAddress },
+    { limit: 'loginByAccount', key: email },
+  ];
+  await consumeAttempt(pool, counters);
+
+  const user = await findActiveUserByEmail(db, email);
+  const isPasswordCorrect = await verifyPassword(password, user?.passwordHash);
+  if (!user || !isPasswordCorrect) {
+    throw new ApiError('invalid_credentials', 'The email or password is incorrect');
+  }
+  await refundAttempt(pool, counters);
+
+  return runInTransaction(db, async (transaction) => ({
+    ...(await createSession(transaction, user.id, clock.now(), config)),
+    user: await getUser(transaction, user.id, config),
+  }));
+}
