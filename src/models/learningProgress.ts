@@ -1,8 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { Motor } from '../stores/api/generatedApi';
+import { MS_PER_DAY } from './time';
 
-export const QUICK_STAGE_DURATION_MS = millisecondsInDay;
-export const PREDICTIVE_STAGE_DURATION_MS = 14 * millisecondsInDay;
+export const QUICK_STAGE_DURATION_MS = MS_PER_DAY;
+export const PREDICTIVE_STAGE_DURATION_MS = 14 * MS_PER_DAY;
 
 export type LearningStage = Exclude<Motor['learningStage'], 'none'>;
 

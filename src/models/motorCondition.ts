@@ -21,10 +21,6 @@ export function compareConditions(first: MotorCondition, second: MotorCondition)
   return CONDITION_RANKS[first] - CONDITION_RANKS[second];
 }
 
-export function needsAttention(condition: MotorCondition): boolean {
-  return compareConditions(condition, 'noRecentData') <= 0;
-}
-
 /**
  * Whether the motor's mounted sensor is overdue at `nowMs`. `sensor.online` is only as fresh as
  * the cache, so `sensor.onlineUntil` is checked too.
