@@ -49,7 +49,9 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) onChange(option.value);
+            }}
             style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
           >
             <View style={[styles.thumb, isSelected && styles[appearance.thumb]]}>
