@@ -7,12 +7,11 @@ import type {
   MailMessage,
   MotorAction,
   Overview,
-  ReportOverrides,
   SensorFailure,
   SetupJoinResult,
   SimulatedSensor,
 } from './controlTypes';
-import type { OrganisationFixture } from './fixtureSchema';
+import type { OrganisationFixture, ReportOverrides } from './fixtureSchema';
 
 export interface TestOrganisation extends CreatedOrganisation {
   /** Calls the real server as `user`, to arrange or assert outside the app. */

@@ -1,4 +1,4 @@
-import type { Capture, ConnectionError, Measurement } from '../simulator/protocol';
+import type { ConnectionError } from '../simulator/protocol';
 
 /** Each failure of the sensor's side of commissioning, with its description for the panel. */
 export const SENSOR_FAILURES = {
@@ -81,14 +81,6 @@ export interface SimulatedSensor {
 }
 
 export type SetupJoinResult = 'joined' | 'not_found' | 'failed';
-
-/** A report with one current reading of the simulated motor, unless `readings` is given. */
-export interface ReportOverrides {
-  batteryPct?: number;
-  /** Missing values come from the simulated motor, and a missing `takenAt` is now. */
-  readings?: Partial<Measurement & { takenAt: string }>[];
-  capture?: Omit<Capture, 'takenAt'>;
-}
 
 export interface MailMessage {
   to: string;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { captureSchema, measurementSchema } from '../simulator/protocol';
+import { measurementSchema, recordedCaptureSchema } from '../simulator/protocol';
 
 const motorStateSchema = z.enum([
   // Fully Predictive.
@@ -49,21 +49,21 @@ const motorFixtureSchema = hierarchyPathSchema.extend({
   serial: z.string().optional(),
   /** Days since the mount of a motor that has finished learning, which takes 15 days. */
   historyDays: z.number().min(20).default(20),
-  /** Vibration while healthy. The learned baseline is within a few percent of it. */
-  baselineMmS: z.number().positive().default(2.2),
+  /** Vibration while healthy, 2.2 when absent. The learned baseline is within 2% of it. */
+  baselineMmS: z.number().positive().optional(),
   batteryPct: z.number().optional(),
-  /** The motor stands still from 22:00 to 05:00 UTC, except in the last 3 hours of its history. */
+  /** The motor stands still from 22:00 to 05:00 UTC. */
   stopsAtNight: z.boolean().default(false),
   /** The technician has acknowledged the motor's alerts that are older than this. */
   acknowledgedHoursAgo: z.number().nonnegative().optional(),
-  /** A bearing fault, its repair and the recovery. It needs 5 days after learning to develop. */
+  /** A bearing warning and its repair. It must start at least 17 days after the mount. */
   pastRepair: pastPeriodSchema.optional(),
   /** A period with no readings. */
   gap: pastPeriodSchema.optional(),
   /** Exact values of the latest reading. The server evaluates it like any other. */
   latestReading: measurementSchema.partial().optional(),
   /** The latest capture: generated when absent, none when null. */
-  capture: captureSchema.omit({ takenAt: true }).nullable().optional(),
+  capture: recordedCaptureSchema.nullable().optional(),
 });
 
 const userFixtureSchema = z.strictObject({
@@ -101,6 +101,14 @@ export const organisationFixtureSchema = z.strictObject({
   bulkMotorCount: z.number().int().nonnegative().default(0),
 });
 
+export const reportOverridesSchema = z.strictObject({
+  batteryPct: z.number().optional(),
+  /** One reading when absent. Missing values come from the simulated motor, at the present time. */
+  readings: z.array(measurementSchema.extend({ takenAt: z.string() }).partial()).default([{}]),
+  capture: recordedCaptureSchema.optional(),
+});
+
+export type ReportOverrides = z.input<typeof reportOverridesSchema>;
 export type OrganisationFixture = z.input<typeof organisationFixtureSchema>;
 export type MotorFixture = z.input<typeof motorFixtureSchema>;
 export type MotorState = z.output<typeof motorStateSchema>;

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { SensorFailure, SimulatedSensor } from '../control/controlTypes';
 import { createHealthyProfile } from './motorModel';
-import type { RecordedCapture } from './recordedCapture';
+import type { RecordedCapture } from './protocol';
 import { SensorDevice, type DeviceDependencies } from './SensorDevice';
 import { createFactoryState, type SensorState } from './sensorState';
 import { computeVelocityRmsMmS } from './velocityRms';

@@ -10,8 +10,7 @@ export const measurementSchema = z.object({
   runHoursH: z.number(),
 });
 
-export const captureSchema = z.object({
-  takenAt: z.string(),
+export const recordedCaptureSchema = z.object({
   sampleRateHz: z.number(),
   rpm: z.number(),
   waveform: z.array(z.number()),
@@ -26,7 +25,8 @@ export const provisionRequestSchema = z.object({
 
 export type Measurement = z.infer<typeof measurementSchema>;
 export type Reading = Measurement & { takenAt: string };
-export type Capture = z.infer<typeof captureSchema>;
+export type RecordedCapture = z.infer<typeof recordedCaptureSchema>;
+export type Capture = RecordedCapture & { takenAt: string };
 export type ProvisionRequest = z.infer<typeof provisionRequestSchema>;
 
 export type ConnectionError =

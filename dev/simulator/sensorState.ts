@@ -1,7 +1,6 @@
 import type { SensorFailure } from '../control/controlTypes';
 import type { MotorProfile } from './motorModel';
-import type { ConnectionError } from './protocol';
-import type { RecordedCapture } from './recordedCapture';
+import type { ConnectionError, RecordedCapture } from './protocol';
 
 export interface SensorConnection {
   ssid: string;
