@@ -66,7 +66,8 @@ export function selectNode(
     [selection.location, selection.plant, ...nodes].find((parent) => parent?.id === parentId) ??
     null;
 
-  let { location, plant, process } = { ...selection, [kind]: node };
+  const requested: HierarchySelection = { ...selection, [kind]: node };
+  let { location, plant, process } = requested;
   if (kind === 'process' && process !== null) {
     plant = getParent(process);
   }

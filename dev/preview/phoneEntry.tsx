@@ -1,0 +1,28 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { App } from '../../src/App';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { NotificationBanner } from './NotificationBanner';
+import { readControlUrl } from './previewOptions';
+
+const services = createFakeServices({
+  controlUrl: readControlUrl(),
+  languageTags: navigator.languages,
+  storage: createAsyncStorage('storage'),
+  secretStorage: createAsyncStorage('keychain'),
+  ...window.phoneOptions,
+});
+window.fakeServices = services;
+
+function Phone() {
+  return (
+    <>
+      <App services={services} />
+      <NotificationBanner notifications={services.notifications} />
+    </>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Phone);
+AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
