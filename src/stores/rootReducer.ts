@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../services/interfaces/keyValueStorage';
 import { accountSlice } from './account/accountSlice';
 import { alertsSlice } from './alerts/alertsSlice';
 import { api } from './api/api';
+import { capturesSlice, readingsSlice, timelinesSlice } from './charts/chartsSlices';
 import { connectivitySlice } from './connectivity/connectivitySlice';
 import { hierarchySlice } from './hierarchy/hierarchySlice';
 import { motorDetailsSlice } from './motors/motorDetailsSlice';
@@ -28,5 +29,8 @@ export function createRootReducer(storage: KeyValueStorage, onQueueWriteFailure:
     motorDetails: persistSlice(motorDetailsSlice, storage),
     sensors: persistSlice(sensorsSlice, storage),
     alerts: persistSlice(alertsSlice, storage),
+    readings: persistSlice(readingsSlice, storage),
+    timelines: persistSlice(timelinesSlice, storage),
+    captures: persistSlice(capturesSlice, storage),
   });
 }

@@ -1,6 +1,7 @@
 import { generatedApi, type AlertPage } from './generatedApi';
 
-const LIVE_QUERY = { providesTags: ['ServerData' as const] };
+// Structural sharing would compare every response deeply, for a cache that no screen reads.
+const LIVE_QUERY = { providesTags: ['ServerData' as const], structuralSharing: false };
 
 export const api = generatedApi
   .enhanceEndpoints({

@@ -12,6 +12,5 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, queryApi
 export const baseApi = createApi({
   baseQuery,
   tagTypes: ['ServerData'],
-  structuralSharing: false,
   endpoints: () => ({}),
 });
