@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/server/'],
   setupFiles: [

@@ -3,11 +3,12 @@ import { ChartsScreen } from '../screens/charts/ChartsScreen';
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { MotorDetailScreen } from '../screens/motorDetail/MotorDetailScreen';
 import { MotorFormScreen } from '../screens/motorForm/MotorFormScreen';
+import { NotificationHost } from '../screens/notifications/NotificationHost';
 import { SensorDetailScreen } from '../screens/sensorDetail/SensorDetailScreen';
+import { useRefusedWriteMessage } from '../screens/shared/sync/useRefusedWriteMessage';
 import { useCacheRefresh } from '../stores/api/useCacheRefresh';
 import { TabNavigator } from './TabNavigator';
 import type { AppStackParamList } from './types';
-import { useRefusedWriteMessage } from '../screens/shared/sync/useRefusedWriteMessage';
 import { WizardNavigator } from './WizardNavigator';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
@@ -17,23 +18,25 @@ export function AppNavigator() {
   useRefusedWriteMessage();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="MotorDetail" component={MotorDetailScreen} />
-      <Stack.Screen
-        name="Charts"
-        component={ChartsScreen}
-        // The full-screen back swipe of iOS 26 would take the pan gesture from the chart.
-        options={{ orientation: 'default', fullScreenGestureEnabled: false }}
-      />
-      <Stack.Screen name="MotorForm" component={MotorFormScreen} />
-      <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
-      <Stack.Screen name="Locations" component={LocationsScreen} />
-      <Stack.Screen
-        name="Wizard"
-        component={WizardNavigator}
-        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
-      />
-    </Stack.Navigator>
+    <NotificationHost>
+      <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="MotorDetail" component={MotorDetailScreen} />
+        <Stack.Screen
+          name="Charts"
+          component={ChartsScreen}
+          // The full-screen back swipe of iOS 26 would take the pan gesture from the chart.
+          options={{ orientation: 'default', fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="MotorForm" component={MotorFormScreen} />
+        <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
+        <Stack.Screen name="Locations" component={LocationsScreen} />
+        <Stack.Screen
+          name="Wizard"
+          component={WizardNavigator}
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </NotificationHost>
   );
 }

@@ -30,8 +30,9 @@ export const accountSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(cacheCleared, () => initialState)
-      // The push token in the cached preferences belonged to the previous sign-in.
-      .addCase(signedIn, (_state, { payload: user }) => ({ user, notificationPrefs: null }))
+      .addCase(signedIn, (state, { payload: user }) => {
+        state.user = user;
+      })
       .addCase(writeConfirmed, (state, { payload: write }) => {
         state.user &&= applyWriteToUser(state.user, write);
         state.notificationPrefs &&= applyWriteToPrefs(state.notificationPrefs, write);
@@ -40,6 +41,7 @@ export const accountSlice = createSlice({
         state.user = payload;
       })
       .addMatcher(api.endpoints.getNotificationPrefs.matchFulfilled, (state, { payload }) => {
-        state.notificationPrefs = payload;
+        // The push token is a credential, which belongs in the keychain only.
+        state.notificationPrefs = { ...payload, pushToken: null };
       }),
 });
