@@ -18,6 +18,7 @@ interface TextFieldProps extends FieldProps, TextInputProps {
   unit?: string;
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
+  isInitiallyRevealed?: boolean;
 }
 
 export function TextField({
@@ -26,6 +27,7 @@ export function TextField({
   hint,
   unit,
   isPassword = false,
+  isInitiallyRevealed = false,
   onFocus,
   onBlur,
   style,
@@ -33,7 +35,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation('common');
   const [isFocused, setIsFocused] = useState(false);
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
 
   return (
     <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused}>
