@@ -50,3 +50,16 @@ export function getConditionVerdict(
   }
   return compareConditions(status, band) < 0 ? 'recovering' : 'unassessed';
 }
+
+const COMPARED_VERDICTS: readonly (ConditionVerdict | null)[] = [
+  'normal',
+  'warning',
+  'fault',
+  'recovering',
+  'unassessed',
+];
+
+/** Whether `verdict` comes from a running reading that a gauge can place against its limits. */
+export function isComparedWithBaseline(verdict: ConditionVerdict | null): boolean {
+  return COMPARED_VERDICTS.includes(verdict);
+}

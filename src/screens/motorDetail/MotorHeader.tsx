@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/Header';
+import { HeaderTitle } from '../../components/HeaderTitle';
+import { IconButton } from '../../components/IconButton';
+import { PendingMark } from '../../components/PendingMark';
+import { StatusChip } from '../../components/StatusChip';
+import { getHierarchyPath, indexHierarchyNodes } from '../../models/hierarchy';
+import { getMotorCondition } from '../../models/motorCondition';
+import type { Motor } from '../../stores/api/generatedApi';
+import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
+import { useIsPending } from '../../stores/writeQueue/hooks';
+import { useNow } from '../shared/useNow';
+
+export function MotorHeader({ motor }: { motor: Motor }) {
+  const { t } = useTranslation(['motorDetail', 'common']);
+  const navigation = useNavigation();
+  const nowMs = useNow();
+  const isPending = useIsPending(motor.id);
+  const nodes = useHierarchyNodes().data;
+  const path =
+    nodes &&
+    (getHierarchyPath(motor, indexHierarchyNodes(nodes)) || t('common:hierarchy.unassigned'));
+
+  const actions = (
+    <>
+      {isPending && <PendingMark hasLabel color="onHeaderSecondary" />}
+      <IconButton
+        variant="header"
+        icon="pencil-outline"
+        label={t('edit')}
+        onPress={() => navigation.navigate('MotorForm', { motorId: motor.id })}
+      />
+    </>
+  );
+
+  return (
+    <Header onBack={navigation.goBack} actions={actions}>
+      <HeaderTitle
+        title={motor.name}
+        subtitle={path}
+        accessory={<StatusChip status={getMotorCondition(motor, nowMs)} testID="motor-status" />}
+      />
+    </Header>
+  );
+}
