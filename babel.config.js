@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['transform-inline-environment-variables', { include: ['ROTORVIA_API_URL'] }],
+    ['transform-define', { 'process.env.ROTORVIA_API_URL': process.env.ROTORVIA_API_URL }],
     'react-native-worklets/plugin',
   ],
 };
