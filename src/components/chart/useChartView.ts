@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+import { getPoint, getSpan, type NumericRange } from '../../models/chart/series';
+import {
+  canZoomOut,
+  clampViewport,
+  getValueAtRatio,
+  panViewport,
+  zoomViewport,
+} from '../../models/chart/viewport';
+import type { ChartModel } from './chartModel';
+
+interface ChartView {
+  /** Null shows the whole axis, also after it grows. */
+  viewport: NumericRange | null;
+  /** An x value rather than an index, so that it survives new data. Null is automatic. */
+  cursorX: number | null;
+}
+
+/** Ratios are fractions of the plot's width, from its left edge. */
+export interface ChartActions {
+  zoom(factor: number, focusRatio: number): void;
+  pan(dragRatio: number): void;
+  selectAt(ratio: number, plotWidth: number): void;
+  show(viewport: NumericRange, cursorX: number | null): void;
+  reset(): void;
+}
+
+const INITIAL_VIEW: ChartView = { viewport: null, cursorX: null };
+
+/** Holds the visible range and the cursor. `actions` changes only with `model`. */
+export function useChartView(model: ChartModel) {
+  const [view, setView] = useState(INITIAL_VIEW);
+
+  const actions = useMemo((): ChartActions => {
+    const { limits, series } = model;
+
+    function updateView(getChanges: (viewport: NumericRange) => Partial<ChartView>) {
+      setView((current) => {
+        const currentViewport = clampViewport(current.viewport ?? limits.bounds, limits);
+        const { viewport, cursorX } = { ...current, ...getChanges(currentViewport) };
+        return { cursorX, viewport: viewport && canZoomOut(viewport, limits) ? viewport : null };
+      });
+    }
+
+    return {
+      zoom: (factor, focusRatio) =>
+        updateView((viewport) => ({
+          viewport: zoomViewport(viewport, factor, focusRatio, limits),
+        })),
+      pan: (dragRatio) =>
+        updateView((viewport) => ({ viewport: panViewport(viewport, dragRatio, limits) })),
+      selectAt: (ratio, plotWidth) =>
+        updateView((viewport) => {
+          const x = getValueAtRatio(viewport, ratio);
+          const index = model.findCursorIndex(x, getSpan(viewport) / plotWidth);
+          return { cursorX: getPoint(series, index).x };
+        }),
+      show: (viewport, cursorX) => updateView(() => ({ viewport, cursorX })),
+      reset: () => setView(INITIAL_VIEW),
+    };
+  }, [model]);
+
+  const viewport = clampViewport(view.viewport ?? model.limits.bounds, model.limits);
+  return { viewport, cursorX: view.cursorX, actions };
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../shared/useFormatters';
+import { useNow } from '../../shared/useNow';
+
+interface CaptureCaptionProps {
+  takenAt: string;
+  facts: string[];
+  isFlat: boolean;
+}
+
+/** When and how the capture was taken, and a caution if it holds no vibration. */
+export function CaptureCaption({ takenAt, facts, isFlat }: CaptureCaptionProps) {
+  const { t } = useTranslation('charts');
+  const time = useFormatters().formatDayAndTime(takenAt, useNow());
+
+  return (
+    <>
+      <Text variant="secondary" color="textSecondary">
+        {[t('capture.takenAt', { time }), ...facts].join(' · ')}
+      </Text>
+      {isFlat && <Banner message={t('capture.flat')} />}
+    </>
+  );
+}
