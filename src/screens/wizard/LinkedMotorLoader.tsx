@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import type { Motor, Sensor } from '../../stores/api/generatedApi';
+import { useMotor } from '../../stores/motors/hooks';
+import { LoadingState } from './LoadingState';
+import type { WizardNavigation } from './wizardRoutes';
+
+type RenderMotor = (motor: Motor) => ReactNode;
+
+/** Renders the sensor's motor. The link can vanish: a colleague may undo it, or the server refuse it. */
+export function LinkedMotorLoader({ sensor, children }: { sensor: Sensor; children: RenderMotor }) {
+  return sensor.motorId === null ? (
+    <UnlinkedState sensorId={sensor.id} />
+  ) : (
+    <MotorLoader motorId={sensor.motorId} sensorId={sensor.id} renderMotor={children} />
+  );
+}
+
+function MotorLoader(props: { motorId: string; sensorId: string; renderMotor: RenderMotor }) {
+  const motor = useMotor(props.motorId);
+  if (motor.isDeleted) {
+    return <UnlinkedState sensorId={props.sensorId} />;
+  }
+  return motor.data ? props.renderMotor(motor.data) : <LoadingState remoteData={motor} />;
+}
+
+function UnlinkedState({ sensorId }: { sensorId: string }) {
+  const { t } = useTranslation('wizard');
+  const navigation = useNavigation<WizardNavigation>();
+  return (
+    <EmptyState
+      icon="link-variant-off"
+      tone="neutral"
+      title={t('unlinked.title')}
+      message={t('unlinked.message')}
+      action={{
+        label: t('unlinked.action'),
+        onPress: () => navigation.replace('Motor', { sensorId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/metrics';
+import { useAnnouncement } from './useAnnouncement';
+
+interface StepHeadingProps {
+  title: string;
+  subtitle?: string;
+  /** Marks an outcome: it goes above the text, and both are centred. */
+  badge?: ReactNode;
+}
+
+export function StepHeading({ title, subtitle, badge }: StepHeadingProps) {
+  const align = badge ? 'center' : 'left';
+  useAnnouncement(title);
+
+  return (
+    <View style={styles.heading}>
+      {badge ? <View style={styles.badge}>{badge}</View> : null}
+      <Text variant="heading" role="heading" align={align}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text color="textSecondary" align={align}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  badge: { alignItems: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ActionBar } from '../../../components/ActionBar';
+import { Button } from '../../../components/Button';
+import { ScrollContent } from '../../../components/ScrollContent';
+import type { Motor } from '../../../stores/api/generatedApi';
+import { selectIsServerReachable } from '../../../stores/connectivity/connectivitySlice';
+import { useAppSelector } from '../../../stores/hooks';
+import { useIsPending } from '../../../stores/writeQueue/hooks';
+import { LearningStageList } from '../../shared/LearningStageList';
+import { NotificationReminder } from '../../shared/NotificationReminder';
+import { StepHeading } from '../StepHeading';
+import { SuccessBadge } from '../SuccessBadge';
+import { useWizardNavigation } from '../useWizardNavigation';
+
+export function DoneSummary({ motor }: { motor: Motor }) {
+  const { t } = useTranslation('wizard');
+  const { openMotorDetail, openScan } = useWizardNavigation();
+  const isServerReachable = useAppSelector(selectIsServerReachable);
+  // Learning starts when the server receives the mount, not when it is queued.
+  const isMountQueued = useIsPending(motor.sensorId) && !isServerReachable;
+
+  return (
+    <>
+      <ScrollContent>
+        <StepHeading
+          badge={<SuccessBadge />}
+          title={t(isMountQueued ? 'done.queuedTitle' : 'done.title', { motorName: motor.name })}
+          subtitle={t(isMountQueued ? 'done.queuedSubtitle' : 'done.subtitle')}
+        />
+        <LearningStageList motor={motor} />
+        <NotificationReminder />
+      </ScrollContent>
+      <ActionBar>
+        <Button label={t('done.viewMotor')} onPress={() => openMotorDetail(motor.id)} />
+        <Button label={t('done.another')} variant="text" onPress={() => openScan(motor.id)} />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import type { ApiError } from '../../../services/http/apiError';
+import { useErrorMessage } from '../../shared/useErrorMessage';
+import { useAnnouncement } from '../useAnnouncement';
+
+export function RegistrationErrorBanner({ error }: { error: ApiError }) {
+  const { t } = useTranslation('wizard');
+  const getErrorMessage = useErrorMessage();
+
+  function getContent() {
+    if (error.kind === 'network') {
+      const [title, message] = [t('scan.offline.title'), t('scan.offline.message')];
+      return { icon: 'cloud-off-outline', title, message } as const;
+    }
+    if (error.code === 'sensor_owned_elsewhere') {
+      const [title, message] = [t('scan.ownedElsewhere.title'), t('scan.ownedElsewhere.message')];
+      return { icon: 'lock-outline', title, message } as const;
+    }
+    const [title, message] = [t('scan.failedTitle'), getErrorMessage(error)];
+    return { icon: 'alert-circle-outline', title, message } as const;
+  }
+
+  const content = getContent();
+  useAnnouncement(content.title);
+  return <Banner tone="fault" {...content} />;
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { RowGroup } from '../../../components/RowGroup';
+import { Text } from '../../../components/Text';
+import { sizes, spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
+import { useAnnouncement } from '../useAnnouncement';
+
+type ItemStatus = 'done' | 'active' | 'upcoming';
+
+interface ChecklistProps {
+  labels: string[];
+  /** The items before it are done. */
+  activeIndex: number;
+}
+
+export function Checklist({ labels, activeIndex }: ChecklistProps) {
+  useAnnouncement(labels[activeIndex]);
+
+  function getStatus(index: number): ItemStatus {
+    if (index === activeIndex) return 'active';
+    return index < activeIndex ? 'done' : 'upcoming';
+  }
+
+  return (
+    <RowGroup>
+      {labels.map((label, index) => (
+        <ChecklistItem key={label} label={label} status={getStatus(index)} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function ChecklistItem({ label, status }: { label: string; status: ItemStatus }) {
+  const { t } = useTranslation('wizard');
+  const { colors } = useTheme();
+  return (
+    <View accessible aria-label={t(`checklist.${status}`, { label })} style={styles.item}>
+      {status === 'done' && <Icon name="check-circle" color="normal" />}
+      {status === 'active' && <ActivityIndicator color={colors.primary} style={styles.spinner} />}
+      {status === 'upcoming' && <Icon name="circle-outline" color="inputBorder" />}
+      <Text
+        weight={status === 'active' ? 'semiBold' : 'regular'}
+        color={status === 'upcoming' ? 'textSecondary' : 'text'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  spinner: { width: sizes.icon },
+  label: { flex: 1 },
+});
