@@ -4,9 +4,17 @@ import type {
   HierarchyNode,
 } from '../../src/features/hierarchy/hierarchySchemas.js';
 import type { MotorCreate, MotorDetail } from '../../src/features/motors/motorSchemas.js';
+import type {
+  ReportedReading,
+  SensorReportResult,
+} from '../../src/features/reports/reportSchemas.js';
 import type { Sensor, SensorProvisioning } from '../../src/features/sensors/sensorSchemas.js';
 import { getSuccessBody } from './apiClient.js';
 import type { Member } from './members.js';
+
+const HEALTHY_READING = { vibRmsMmS: 2, tempC: 48, rpm: 1478, loadPct: 82, runHoursH: 120 };
+
+type ReadingFields = Partial<ReportedReading> & { takenAt: Date };
 
 export function createNode(
   { api }: Member,
@@ -53,16 +61,31 @@ export async function provisionSensor({ api }: Member, serial: string): Promise<
   return (await getSuccessBody(request)).sensorKey;
 }
 
-export function sendEmptyReport({ api }: Member, sensorKey: string) {
-  const report = { wifiSsid: 'Plant-IoT', rssiDbm: -58, batteryPct: 97, readings: [] };
-  return api.withToken(sensorKey).post('/sensor-reports', report);
+/** Fields that a reading omits are those of a healthy, running motor. */
+export function buildReport(readings: ReadingFields[]) {
+  return {
+    wifiSsid: 'Plant-IoT',
+    rssiDbm: -58,
+    batteryPct: 97,
+    readings: readings.map((reading) => ({ ...HEALTHY_READING, ...reading })),
+  };
+}
+
+export function sendReadings(
+  { api }: Pick<Member, 'api'>,
+  sensorKey: string,
+  readings: ReadingFields[],
+) {
+  return api
+    .withToken(sensorKey)
+    .post<SensorReportResult>('/sensor-reports', buildReport(readings));
 }
 
 /** Creates a sensor that has reported with its key and is at the Motor step. */
 export async function createConfirmedSensor(member: Member) {
   const serial = await registerSensor(member);
   const sensorKey = await provisionSensor(member, serial);
-  await getSuccessBody(sendEmptyReport(member, sensorKey));
+  await getSuccessBody(sendReadings(member, sensorKey, []));
   return { serial, sensorKey };
 }
 
