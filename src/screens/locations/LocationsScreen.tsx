@@ -1,0 +1,89 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useContentPadding } from '../../components/useContentPadding';
+import { buildHierarchyTreeRows } from '../../models/hierarchyTree';
+import type { AppScreenProps } from '../../navigation/types';
+import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
+import { useMotors } from '../../stores/motors/hooks';
+import { spacing } from '../../theme/metrics';
+import { DataPlaceholder } from '../shared/DataPlaceholder';
+import { SyncBar } from '../shared/SyncBar';
+import { NodeEditor } from './NodeEditor';
+import { NodeRow } from './NodeRow';
+import { useNodeEditor } from './useNodeEditor';
+
+export function LocationsScreen({ navigation }: AppScreenProps<'Locations'>) {
+  const { t } = useTranslation('locations');
+  const contentPadding = useContentPadding();
+  const nodes = useHierarchyNodes();
+  const motors = useMotors();
+  const editor = useNodeEditor();
+  const rows = useMemo(
+    () => nodes.data && motors.data && buildHierarchyTreeRows(nodes.data, motors.data),
+    [nodes.data, motors.data],
+  );
+
+  function refreshAll() {
+    nodes.refresh();
+    motors.refresh();
+  }
+
+  function renderContent() {
+    if (rows === undefined) {
+      return <DataPlaceholder sources={[nodes, motors]} />;
+    }
+    if (rows.length === 0) {
+      return (
+        <EmptyState
+          icon="map-marker-radius"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
+      );
+    }
+    return (
+      <FlatList
+        data={rows}
+        keyExtractor={({ node }) => node.id}
+        contentContainerStyle={contentPadding}
+        refreshControl={<PullToRefresh refreshing={nodes.isRefreshing} onRefresh={refreshAll} />}
+        ListHeaderComponent={
+          <Text variant="secondary" color="textSecondary" style={styles.hint}>
+            {t('hint')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <NodeRow row={item} onEdit={editor.editNode} onAddChild={editor.addNode} />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title={t('title')} onBack={navigation.goBack} />
+      <SyncBar />
+      {renderContent()}
+      {rows !== undefined && (
+        <ActionBar>
+          <Button
+            icon="plus"
+            label={t('add.location')}
+            onPress={() => editor.addNode('location', null)}
+          />
+        </ActionBar>
+      )}
+      <NodeEditor editor={editor} nodes={nodes.data ?? []} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginBottom: spacing.md } });

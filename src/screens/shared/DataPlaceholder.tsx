@@ -1,0 +1,21 @@
+import { ErrorState } from '../../components/ErrorState';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { RemoteData } from '../../stores/api/useRemoteData';
+import { useErrorMessage } from './useErrorMessage';
+
+/** Stands in for content until every source has data: a skeleton, or the error with Retry. */
+export function DataPlaceholder({ sources }: { sources: RemoteData<unknown>[] }) {
+  const getErrorMessage = useErrorMessage();
+  const error = sources.find((source) => source.data === undefined && source.error)?.error;
+
+  if (error) {
+    const refreshSources = () => sources.forEach((source) => source.refresh());
+    return <ErrorState message={getErrorMessage(error)} onRetry={refreshSources} />;
+  }
+  return (
+    <ScrollContent scrollEnabled={false}>
+      <ListSkeleton />
+    </ScrollContent>
+  );
+}
