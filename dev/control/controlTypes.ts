@@ -95,8 +95,8 @@ export interface Overview {
   logins: { description: string; email: string }[];
   /** The password of every login. */
   password: string;
-  /** Sensors that are not attached to a motor. */
+  /** The newest sensors that have not joined a facility network. */
   sensors: SimulatedSensor[];
   /** Motors with a mounted sensor, in the organisations of `logins`. */
-  motors: { id: string; name: string }[];
+  motors: { id: string; name: string; sensor: SimulatedSensor }[];
 }

@@ -8,17 +8,23 @@ export async function getOverview({ db, inbox, simulator }: BackendContext): Pro
   const logins = Object.values(TEST_LOGINS);
   const emails = logins.map(({ email }) => email);
   const orgIds = db.selectFrom('users').select('orgId').where('email', 'in', emails);
-  const motors = await db
+  const motorRows = await db
     .selectFrom('motors')
-    .select(['id', 'name'])
-    .where('orgId', 'in', orgIds)
-    .where('learningStage', '!=', 'none')
+    .innerJoin('sensors', 'sensors.motorId', 'motors.id')
+    .select(['motors.id', 'motors.name', 'sensors.id as serial'])
+    .where('motors.orgId', 'in', orgIds)
+    .where('sensors.mountedAt', 'is not', null)
     .orderBy('name')
     .execute();
+  const motors = motorRows.flatMap(({ id, name, serial }) => {
+    const device = simulator.findDevice(serial);
+    return device ? [{ id, name, sensor: simulator.describeDevice(device) }] : [];
+  });
   const sensors = simulator
     .listDevices()
-    .filter(({ state }) => !state.attachment)
+    .filter(({ state }) => !state.connection)
     .slice(-MAX_SENSOR_COUNT)
-    .map((device) => simulator.describeDevice(device));
+    .map((device) => simulator.describeDevice(device))
+    .sort((first, second) => first.serial.localeCompare(second.serial));
   return { inboxUrl: inbox.url, logins, password: TEST_PASSWORD, sensors, motors };
 }

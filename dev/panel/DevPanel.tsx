@@ -61,6 +61,7 @@ export function DevPanel({ control, onScan, onPush, children }: DevPanelProps) {
             control={control}
             motors={overview.motors}
             runCommand={runCommand}
+            onScan={onScan}
             onPush={onPush}
           />
         </>

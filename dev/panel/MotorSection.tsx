@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import type { PushMessage } from '../../src/stores/api/generatedApi';
-import type { ControlClient } from '../control/controlClient';
 import { MOTOR_ACTIONS, type MotorAction, type Overview } from '../control/controlTypes';
-import type { RunCommand } from './useOverview';
+import { SensorRow, type SensorControls } from './SensorRow';
 
 type PanelMotor = Overview['motors'][number];
 
-interface MotorSectionProps {
-  control: ControlClient;
+interface MotorSectionProps extends SensorControls {
   motors: PanelMotor[];
-  runCommand: RunCommand;
   onPush: (message: PushMessage) => void;
 }
 
@@ -27,7 +24,8 @@ function createScriptedMessage(motor: PanelMotor): PushMessage {
   };
 }
 
-export function MotorSection({ control, motors, runCommand, onPush }: MotorSectionProps) {
+export function MotorSection({ motors, onPush, ...controls }: MotorSectionProps) {
+  const { control, runCommand } = controls;
   const [selectedId, setSelectedId] = useState<string>();
   const motor = motors.find(({ id }) => id === selectedId) ?? motors[0];
   if (!motor) return null;
@@ -48,6 +46,7 @@ export function MotorSection({ control, motors, runCommand, onPush }: MotorSecti
           ))}
         </select>
       </div>
+      <SensorRow sensor={motor.sensor} {...controls} />
       <div className="panel-buttons">
         {ACTIONS.map((action) => (
           <button

@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import { useCallback, useEffect, useState } from 'react';
 import type { ControlClient } from '../control/controlClient';
 import type { Overview } from '../control/controlTypes';
@@ -6,6 +7,11 @@ const POLL_INTERVAL_MS = 5000;
 
 /** Runs a control command, reports its outcome, and reloads the overview. */
 export type RunCommand = (description: string, command: () => Promise<unknown>) => void;
+
+/** The control API answers an error with its message as the body. */
+function describeError(error: unknown): string {
+  return String(isAxiosError(error) && error.response ? error.response.data : error);
+}
 
 export function useOverview(control: ControlClient) {
   const [overview, setOverview] = useState<Overview>();
@@ -32,7 +38,7 @@ export function useOverview(control: ControlClient) {
     setOutcome(`${description}…`);
     command()
       .then(() => setOutcome(`${description}: done`))
-      .catch((error: unknown) => setOutcome(String(error)))
+      .catch((error: unknown) => setOutcome(describeError(error)))
       .finally(loadOverview);
   };
 
