@@ -16,7 +16,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: httpUrlSchema,
   WEB_APP_URL: httpUrlSchema.optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  // A hop count, or a comma-separated list of addresses and subnets.
+  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).default('loopback'),
   JWT_SECRET: secretSchema,
   SETUP_NETWORK_SECRET: secretSchema,
   ACCESS_TOKEN_TTL_SECONDS: positiveIntegerSchema.default(900),

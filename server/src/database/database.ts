@@ -5,6 +5,8 @@ import { isDeadlock } from './databaseErrors.js';
 import type { DB } from './generatedSchema.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
 /** The pool or a transaction. */
@@ -16,6 +18,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // Releases the locks of a process that froze or lost its network in a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // An unhandled error event would end the process. The pool replaces the broken client.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection lost'));

@@ -23,15 +23,16 @@ export interface RateLimitCounter {
   key: string;
 }
 
-/** Counts one attempt on each counter in turn. Throws `rate_limited` at the first that is full. */
+/** Counts one attempt on each counter. If one is full, counts nothing and throws `rate_limited`. */
 export async function consumeAttempt(pool: pg.Pool, counters: RateLimitCounter[]): Promise<void> {
-  for (const { limit, key } of counters) {
+  for (const [index, { limit, key }] of counters.entries()) {
     try {
       await createLimiter(pool, limit).consume(hashSecret(key));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) {
         throw error;
       }
+      await refundAttempt(pool, counters.slice(0, index + 1));
       const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1000);
       throw new ApiError('rate_limited', `Too many attempts; retry in ${retryAfterSeconds} s`, {
         retryAfterSeconds,
