@@ -7,7 +7,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
 /** Longer than any client keeps an idle connection, so that none reuses a closing one. */
 const KEEP_ALIVE_TIMEOUT_MS = 10 * 60 * 1000;
 
-export interface LoopbackServer {
+interface LoopbackServer {
   server: Server;
   url: string;
   close(): Promise<void>;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { BackendAddresses } from '../control/controlTypes';
 
-export interface TestBackend extends BackendAddresses {
+interface TestBackend extends BackendAddresses {
   /** Stops the backend and drops its database. */
   stop(): Promise<void>;
 }

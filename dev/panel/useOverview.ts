@@ -16,7 +16,7 @@ function describeError(error: unknown): string {
 export function useOverview(control: ControlClient) {
   const [overview, setOverview] = useState<Overview>();
   const [isUnreachable, setIsUnreachable] = useState(false);
-  const [outcome, setOutcome] = useState('');
+  const [outcome, setOutcome] = useState('Click a login or a password to copy it.');
 
   const loadOverview = useCallback(() => {
     control.getOverview().then(

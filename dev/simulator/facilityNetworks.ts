@@ -1,4 +1,4 @@
-export interface FacilityNetwork {
+interface FacilityNetwork {
   ssid: string;
   /** Empty for an open network. */
   password: string;

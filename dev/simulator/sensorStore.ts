@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { SensorState } from './sensorState';
 
-export interface SensorStore {
+interface SensorStore {
   savedStates: SensorState[];
   saveState(state: SensorState): Promise<void>;
 }
