@@ -5,6 +5,8 @@ configure({ asyncUtilTimeout: 20_000 });
 // The app reacts to a real server at times that no test controls, so updates outside act() are
 // expected here. Every other console error still prints.
 const printError = console.error;
-jest.spyOn(console, 'error').mockImplementation((message, ...details) => {
-  if (!String(message).includes('not wrapped in act(')) printError(message, ...details);
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation((message, ...details) => {
+    if (!String(message).includes('not wrapped in act(')) printError(message, ...details);
+  });
 });

@@ -24,6 +24,7 @@ export function SyncBar() {
     <>
       {summary && (
         <Pressable
+          testID="sync-bar"
           role="button"
           aria-live="polite"
           accessibilityHint={t('bar.hint')}

@@ -1,0 +1,70 @@
+import { selectMotors } from '../../src/stores/motors/selectors';
+import { selectPendingWrites } from '../../src/stores/writeQueue/selectors';
+import { submitMotorCreation } from '../builders/writes';
+import { waitForStoredText } from '../support/renderApp';
+import { startStoreBehindProxy, startSyncingStore } from '../support/syncingStore';
+
+const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
+const PUMP_FIXTURE = { motors: [{ name: 'Pump', state: 'no_sensor' as const }] };
+
+/** Makes `storage` fail to read a row that Android could not read. */
+function applyAndroidRowLimit(storage) {
+  const { getItem } = storage;
+  storage.getItem = async (key) => {
+    const row = await getItem(key);
+    if (Buffer.byteLength(row ?? '') > ANDROID_ROW_LIMIT_BYTES) throw new Error('Row too big');
+    return row;
+  };
+}
+
+describe('cache', () => {
+  it('restores 5,000 motors within the row limit of Android', async () => {
+    const { phone, app } = await startStoreBehindProxy({ bulkMotorCount: 5000 });
+    await app.fetchMotors();
+    await waitForStoredText(phone, 'chunks:');
+    app.kill();
+    applyAndroidRowLimit(phone.storage);
+
+    const restartedApp = await startSyncingStore(phone);
+
+    expect(selectMotors(restartedApp.getState())).toHaveLength(5000);
+  });
+
+  it('fetches a corrupt list again', async () => {
+    const { phone, app } = await startStoreBehindProxy(PUMP_FIXTURE);
+    app.kill();
+    await phone.storage.setItem('rotorvia:motors', '{"items":[{"id');
+    const restartedApp = await startSyncingStore(phone);
+
+    await restartedApp.fetchMotors();
+
+    expect(selectMotors(restartedApp.getState())).toMatchObject([{ name: 'Pump' }]);
+  });
+
+  it('keeps the queue when its first read fails', async () => {
+    const { proxy, phone, app } = await startStoreBehindProxy();
+    proxy.setFaultChooser(() => 'drop_request');
+    await app.dispatch(submitMotorCreation('Pump'));
+    app.kill();
+    const { getItem } = phone.storage;
+    const readQueue = jest.fn(getItem).mockRejectedValueOnce(new Error('Database is locked'));
+    phone.storage.getItem = (key) =>
+      key === 'rotorvia:writeQueue' ? readQueue(key) : getItem(key);
+
+    const restartedApp = await startSyncingStore(phone);
+
+    expect(selectPendingWrites(restartedApp.getState())).toMatchObject([{ subject: 'Pump' }]);
+  });
+
+  it('revalidates an unchanged list without downloading it', async () => {
+    const { proxy, app } = await startStoreBehindProxy(PUMP_FIXTURE);
+    await app.fetchMotors();
+
+    const { data } = await app.fetchMotors();
+
+    expect(proxy.getRequests('GET /motors').map((request) => request.serverStatus)).toEqual([
+      200, 304,
+    ]);
+    expect(data).toMatchObject([{ name: 'Pump' }]);
+  });
+});
