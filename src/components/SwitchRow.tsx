@@ -1,8 +1,8 @@
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { opacity } from '../theme/metrics';
-import { useTheme } from '../theme/useTheme';
 import { RowContent, type RowContentProps } from './RowContent';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
   value: boolean;
@@ -18,7 +18,6 @@ export function SwitchRow({
   ...contentProps
 }: SwitchRowProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <Pressable
       role="switch"
@@ -30,14 +29,7 @@ export function SwitchRow({
       style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled]}
     >
       <RowContent {...contentProps}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            trackColor={{ false: colors.inputBorder, true: colors.primary }}
-            ios_backgroundColor={colors.inputBorder}
-            thumbColor={colors.onHeader}
-          />
-        </View>
+        <SwitchIndicator isOn={value} />
       </RowContent>
     </Pressable>
   );
@@ -46,5 +38,4 @@ export function SwitchRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.pressed },
   disabled: { opacity: opacity.disabled },
-  indicator: { pointerEvents: 'none' },
 }));

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../components/SectionTitle';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../localization/languages';
 import type { User, UserUpdate } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
 import { useFormatters } from '../shared/useFormatters';
+import { SettingTitle } from './SettingTitle';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 const CONVERTED_QUANTITIES = ['vibration', 'temperature', 'power'] as const;
@@ -24,21 +23,14 @@ export function DisplaySection({ user }: { user: User }) {
 
   return (
     <>
-      <SectionTitle
-        title={t('units.title')}
-        accessory={
-          <Text variant="secondary" color="textSecondary">
-            {unitLabels}
-          </Text>
-        }
-      />
+      <SettingTitle setting="units" title={t('units.title')} summary={unitLabels} />
       <SegmentedControl
         accessibilityLabel={t('units.title')}
         options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}`) }))}
         value={user.units}
         onChange={(units) => updateUser({ units })}
       />
-      <SectionTitle title={t('language')} />
+      <SettingTitle setting="language" title={t('language')} />
       <SegmentedControl
         accessibilityLabel={t('language')}
         options={LANGUAGE_OPTIONS}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useServices } from '../../services/ServicesContext';
 import { NotificationReminder } from '../shared/NotificationReminder';
 import { useNotificationReminder } from '../shared/useNotificationReminder';
 import { NotificationToggles } from './NotificationToggles';
+import { SettingTitle } from './SettingTitle';
 
 export function NotificationSection() {
   const { t } = useTranslation('settings');
@@ -16,7 +17,7 @@ export function NotificationSection() {
 
   return (
     <>
-      <SectionTitle title={t('notifications.title')} />
+      <SettingTitle setting="notifications" title={t('notifications.title')} />
       <NotificationReminder />
       <NotificationToggles />
       <RowGroup>
@@ -26,13 +27,19 @@ export function NotificationSection() {
           subtitle={permission && t(`permission.${permission}`)}
           onPress={hasSettingsPage ? () => permissions.openSettings('notifications') : undefined}
         />
-        <ListRow icon="timer-sand" title={t('delivery.title')} subtitle={t('delivery.message')} />
-        <ListRow
-          icon="email-outline"
-          title={t('faultEmail.title')}
-          subtitle={t('faultEmail.message')}
-        />
       </RowGroup>
+      <Banner
+        tone="neutral"
+        icon="timer-sand"
+        title={t('delivery.title')}
+        message={t('delivery.message')}
+      />
+      <Banner
+        tone="neutral"
+        icon="email-outline"
+        title={t('faultEmail.title')}
+        message={t('faultEmail.message')}
+      />
     </>
   );
 }

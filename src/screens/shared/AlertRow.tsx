@@ -106,13 +106,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.pressed },
   texts: { flex: 1, gap: spacing.xxs },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  // The time wraps under a title that needs the full width.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   timestamp: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.xxs,
   },
   unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.primary },
 }));
