@@ -108,5 +108,5 @@ export async function acknowledgeAlert(
   return selectAlerts(db)
     .where('alerts.id', '=', alertId)
     .where('alerts.orgId', '=', user.orgId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Alert', alertId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('alert', alertId));
 }

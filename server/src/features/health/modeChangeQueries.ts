@@ -10,7 +10,7 @@ export function getModeChange(db: Database, orgId: string, id: string): Promise<
     .selectAll('modeChangeEvents')
     .where('modeChangeEvents.id', '=', id)
     .where('motors.orgId', '=', orgId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Mode-change event', id));
+    .executeTakeFirstOrThrow(() => createNotFoundError('mode-change event', id));
 }
 
 export async function findOpenModeChange(

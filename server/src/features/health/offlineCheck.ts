@@ -18,9 +18,9 @@ function listSilentSensors(db: Database, now: Date) {
 
 /** Each sensor is assessed under its row lock, so concurrent checks raise one alert between them. */
 export async function raiseOfflineAlerts(db: Database, now: Date): Promise<void> {
-  for (const sensorRef of await listSilentSensors(db, now)) {
+  for (const sensorReference of await listSilentSensors(db, now)) {
     await runInTransaction(db, async (transaction) => {
-      const sensor = await lockSensorWithMotor(transaction, sensorRef);
+      const sensor = await lockSensorWithMotor(transaction, sensorReference);
       if (sensor?.motor) {
         const transition = assessSilence(sensor.motor.state, sensor, now);
         await applyTransition(transaction, sensor.motor, transition, now);

@@ -4,6 +4,7 @@ import type { Database } from '../../database/database.js';
 import type { Motors } from '../../database/generatedSchema.js';
 import { createNotFoundError } from '../../http/apiError.js';
 import { HEALTH_BANDS } from '../health/healthBands.js';
+import type { SensorReference } from '../sensors/sensorSchemas.js';
 import { getMotorStatus, getStatusOutsideRepair, type MonitoringState } from './monitoringState.js';
 
 export interface MonitoredMotor {
@@ -11,11 +12,6 @@ export interface MonitoredMotor {
   orgId: string;
   name: string;
   state: MonitoringState;
-}
-
-export interface SensorRef {
-  orgId: string;
-  id: string;
 }
 
 const MOTOR_COLUMNS = [
@@ -61,7 +57,7 @@ function selectMotor(db: Database, id: string) {
 export async function getMonitoredMotor(db: Database, orgId: string, id: string) {
   const row = await selectMotor(db, id)
     .where('orgId', '=', orgId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Motor', id));
+    .executeTakeFirstOrThrow(() => createNotFoundError('motor', id));
   return toMonitoredMotor(row);
 }
 
@@ -70,7 +66,7 @@ export async function lockMotor(db: Database, orgId: string, id: string) {
   const row = await selectMotor(db, id)
     .where('orgId', '=', orgId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError('Motor', id));
+    .executeTakeFirstOrThrow(() => createNotFoundError('motor', id));
   return toMonitoredMotor(row);
 }
 
@@ -80,7 +76,7 @@ export async function lockMotorById(db: Database, id: string) {
 }
 
 /** Locks the sensor and then its motor. Every transaction uses this order, to avoid deadlocks. */
-export async function lockSensorWithMotor(db: Database, { orgId, id }: SensorRef) {
+export async function lockSensorWithMotor(db: Database, { orgId, id }: SensorReference) {
   const sensor = await db
     .selectFrom('sensors')
     .select(['motorId', 'mountedAt', 'keyHash', 'pendingKeyHash'])

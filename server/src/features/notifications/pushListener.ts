@@ -1,4 +1,3 @@
-import { EventEmitter, once } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -19,13 +18,13 @@ export interface PushListener {
 
 /** Wakes long polls through one LISTEN connection, which the first poll opens. */
 export function createPushListener(databaseUrl: string, logger: Logger): PushListener {
-  const polls = new EventEmitter().setMaxListeners(0);
+  const polls = new Set<{ orgId: string; finish: (isWoken: boolean) => void }>();
   let client: pg.Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
-  function wakeAllPolls() {
-    polls.eventNames().forEach((orgId) => polls.emit(orgId));
+  function wakePolls(orgId: string | undefined) {
+    [...polls].filter((poll) => poll.orgId === orgId).forEach((poll) => poll.finish(true));
   }
 
   async function connect() {
@@ -36,7 +35,7 @@ export function createPushListener(databaseUrl: string, logger: Logger): PushLis
       application_name: PUSH_CHANNEL,
     });
     client = connection;
-    connection.on('notification', ({ payload }) => polls.emit(String(payload)));
+    connection.on('notification', ({ payload }) => wakePolls(payload));
     connection.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection lost'));
     connection.once('end', () => {
       if (!isClosed) {
@@ -47,7 +46,7 @@ export function createPushListener(databaseUrl: string, logger: Logger): PushLis
       await connection.connect();
       await connection.query(`listen ${PUSH_CHANNEL}`);
       // PostgreSQL does not replay the notifications that were sent while nobody listened.
-      wakeAllPolls();
+      polls.forEach((poll) => poll.finish(true));
     } catch (error) {
       logger.warn({ err: error }, 'LISTEN connection failed');
       await connection.end();
@@ -56,21 +55,30 @@ export function createPushListener(databaseUrl: string, logger: Logger): PushLis
 
   return {
     async waitForMessages(orgId, signal) {
-      if (isClosed) {
+      if (isClosed || signal.aborted) {
         return false;
       }
       if (!client) {
         void connect();
       }
-      return once(polls, orgId, { signal }).then(
-        () => !isClosed,
-        () => false,
-      );
+      return new Promise((resolve) => {
+        const handleAbort = () => poll.finish(false);
+        const poll = {
+          orgId,
+          finish(isWoken: boolean) {
+            polls.delete(poll);
+            signal.removeEventListener('abort', handleAbort);
+            resolve(isWoken);
+          },
+        };
+        polls.add(poll);
+        signal.addEventListener('abort', handleAbort);
+      });
     },
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);
-      wakeAllPolls();
+      polls.forEach((poll) => poll.finish(false));
       await client?.end();
     },
   };

@@ -7,20 +7,17 @@ import { assessReportingSensor, getSampleIntervalMin } from '../health/sensorHea
 import { isStageDue } from '../learning/learningRules.js';
 import { applyTransition } from '../monitoring/applyTransition.js';
 import { evaluateReadings, type MotorHistory } from '../monitoring/evaluateReadings.js';
-import {
-  lockSensorWithMotor,
-  type MonitoredMotor,
-  type SensorRef,
-} from '../monitoring/monitoredMotorQueries.js';
+import { lockSensorWithMotor, type MonitoredMotor } from '../monitoring/monitoredMotorQueries.js';
 import { chainTransition, type MeasuredReading } from '../monitoring/monitoringState.js';
 import { listLearningSamples } from '../readings/readingQueries.js';
 import { listRepairPeriods } from '../repair/repairQueries.js';
 import { confirmProvisioning } from '../sensors/provisioning.js';
+import type { SensorReference } from '../sensors/sensorSchemas.js';
 import type { ReportedReading, SensorReport, SensorReportResult } from './reportSchemas.js';
 
 const MAX_CLOCK_SKEW_MIN = 5;
 
-export interface ReportingSensor extends SensorRef {
+export interface ReportingSensor extends SensorReference {
   presentedKeyHash: string;
 }
 
@@ -92,13 +89,13 @@ async function ingestMeasurements(
 /** `db` must be a transaction. */
 export async function ingestReport(
   db: Database,
-  { presentedKeyHash, ...sensorRef }: ReportingSensor,
+  { presentedKeyHash, ...sensorReference }: ReportingSensor,
   report: SensorReport,
   now: Date,
 ): Promise<SensorReportResult> {
-  const sensor = await lockSensorWithMotor(db, sensorRef);
+  const sensor = await lockSensorWithMotor(db, sensorReference);
   if (sensor?.pendingKeyHash === presentedKeyHash) {
-    await confirmProvisioning(db, sensorRef, now);
+    await confirmProvisioning(db, sensorReference, now);
   } else if (sensor?.keyHash !== presentedKeyHash) {
     throw new ApiError('unauthorized', 'The sensorKey was revoked during the request');
   }
@@ -117,8 +114,8 @@ export async function ingestReport(
       lastReportAt: now,
       reportedIntervalMin: sampleIntervalMin,
     })
-    .where('orgId', '=', sensorRef.orgId)
-    .where('id', '=', sensorRef.id)
+    .where('orgId', '=', sensorReference.orgId)
+    .where('id', '=', sensorReference.id)
     .execute();
   return {
     acceptedCount,
