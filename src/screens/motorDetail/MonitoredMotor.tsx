@@ -30,7 +30,6 @@ export function MonitoredMotor({ motor, sensorId, detail, isDetailLoading }: Mon
   const closeDialog = () => setOpenDialog(null);
   const isFullyPredictive = motor.learningStage === 'full';
   const isInRepair = motor.status === 'repair';
-  const repairDirection = isInRepair ? 'exit' : 'enter';
   const learningCard = (
     <LearningCard motor={motor} waitReason={detail?.learningWaitReason ?? null} />
   );
@@ -51,11 +50,13 @@ export function MonitoredMotor({ motor, sensorId, detail, isDetailLoading }: Mon
       {isFullyPredictive && learningCard}
       <RowGroup>
         <SensorRow motor={motor} sensorId={sensorId} />
-        <ListRow
-          icon="wrench-outline"
-          title={t(`repair.${repairDirection}`)}
-          onPress={() => setOpenDialog(repairDirection)}
-        />
+        {!isInRepair && (
+          <ListRow
+            icon="wrench-outline"
+            title={t('repair.enter')}
+            onPress={() => setOpenDialog('enter')}
+          />
+        )}
         {isFullyPredictive && (
           <ListRow
             icon="refresh"

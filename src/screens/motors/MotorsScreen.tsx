@@ -99,7 +99,7 @@ export function MotorsScreen() {
       {isLoaded && tree.rows.length > 0 && (
         <IconButton
           variant="header"
-          icon={tree.isAllCollapsed ? 'unfold-more-horizontal' : 'unfold-less-horizontal'}
+          icon={tree.isAllCollapsed ? 'arrow-expand-vertical' : 'arrow-collapse-vertical'}
           label={t(tree.isAllCollapsed ? 'expandAll' : 'collapseAll')}
           onPress={tree.toggleAllGroups}
         />
