@@ -31,6 +31,7 @@ test('new motor and its errors', async ({ app, t, captureScreen }) => {
   await expect(app.getText(t('motorForm:picker.emptyMessage'))).toBeVisible();
   await captureScreen('motor-form-picker-empty');
   await app.getButton(t('common:actions.close')).click();
+  await expect(app.getText(t('motorForm:picker.emptyMessage'))).toBeHidden();
 
   await app.getField(t('motorForm:fields.ratedPowerKw')).fill('7.5.1');
   await app.getField(t('motorForm:fields.ratedRpm')).fill('12 000');

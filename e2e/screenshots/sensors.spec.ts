@@ -69,7 +69,7 @@ test('a sensor and its dialogs', async ({ app, t, captureScreen }) => {
   await app.getButton(t('sensors:unpair.action')).click();
   await captureScreen('sensor-unpair');
   await app.getButton(t('sensors:unpair.action')).last().click();
-  await app.getText(t('common:pending')).scrollIntoViewIfNeeded();
+  await app.getText(t('sensors:notices.unfinished.title')).scrollIntoViewIfNeeded();
   await captureScreen('sensor-unpaired-pending');
 });
 

@@ -8,6 +8,7 @@ const IGNORED_MESSAGES = [
   /^BackHandler is not supported on web/,
   /^props\.pointerEvents is deprecated/,
   /^TouchableWithoutFeedback is deprecated/,
+  /^Accessing element\.ref was removed/,
   /^Animated: `useNativeDriver` is not supported/,
 ];
 

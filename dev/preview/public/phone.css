@@ -10,8 +10,9 @@ body,
   display: flex;
 }
 
-/* Phones draw no focus ring around a text input, and their scroll bars take no width. */
-input {
+/* Phones draw no focus ring, and their scroll bars take no width. */
+input,
+:focus-visible {
   outline: none;
 }
 

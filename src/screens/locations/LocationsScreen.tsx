@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useContentPadding } from '../../components/useContentPadding';
 import { buildHierarchyTreeRows } from '../../models/hierarchyTree';
@@ -21,7 +22,7 @@ import { NodeRow } from './NodeRow';
 import { useNodeEditor } from './useNodeEditor';
 
 export function LocationsScreen({ navigation }: AppScreenProps<'Locations'>) {
-  const { t } = useTranslation('locations');
+  const { t } = useTranslation(['locations', 'common']);
   const contentPadding = useContentPadding();
   const nodes = useHierarchyNodes();
   const motors = useMotors();
@@ -49,6 +50,9 @@ export function LocationsScreen({ navigation }: AppScreenProps<'Locations'>) {
         />
       );
     }
+    const firstUnassignedRow = rows.find(
+      ({ node, depth }) => depth === 0 && node.kind !== 'location',
+    );
     return (
       <FlatList
         data={rows}
@@ -56,12 +60,19 @@ export function LocationsScreen({ navigation }: AppScreenProps<'Locations'>) {
         contentContainerStyle={contentPadding}
         refreshControl={<PullToRefresh refreshing={nodes.isRefreshing} onRefresh={refreshAll} />}
         ListHeaderComponent={
-          <Text variant="secondary" color="textSecondary" style={styles.hint}>
+          <Text variant="secondary" color="textSecondary" style={styles.listLabel}>
             {t('hint')}
           </Text>
         }
         renderItem={({ item }) => (
-          <NodeRow row={item} onEdit={editor.editNode} onAddChild={editor.addNode} />
+          <>
+            {item === firstUnassignedRow && (
+              <View style={styles.listLabel}>
+                <SectionTitle title={t('common:hierarchy.unassigned')} />
+              </View>
+            )}
+            <NodeRow row={item} onEdit={editor.editNode} onAddChild={editor.addNode} />
+          </>
         )}
       />
     );
@@ -86,4 +97,4 @@ export function LocationsScreen({ navigation }: AppScreenProps<'Locations'>) {
   );
 }
 
-const styles = StyleSheet.create({ hint: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({ listLabel: { marginBottom: spacing.md } });

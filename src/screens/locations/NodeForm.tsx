@@ -33,7 +33,7 @@ function createSaveWrite(node: SelectedNode, name: string): WriteRequest {
   if (node.isNew) {
     return createNodeWrite({ ...node, name });
   }
-  const args = { kind: node.kind, id: node.id, hierarchyNodeUpdate: { name } };
+  const args = { kind: node.kind, id: node.id, hierarchyNodeRename: { name } };
   return { operation: 'renameHierarchyNode', args, subject: name };
 }
 

@@ -31,7 +31,10 @@ export function MotorEditor({ motor }: { motor?: Motor }) {
 
   function closeAfterSave({ name }: Pick<Motor, 'name'>) {
     Keyboard.dismiss();
-    showMessage({ kind: 'success', title: t('saved', { name }) });
+    // An edit shows on the motor's page, but a new row can be out of sight in the list.
+    if (motor === undefined) {
+      showMessage({ kind: 'success', title: t('added', { name }) });
+    }
     remindIfOff();
     setOutcome('saved');
   }

@@ -23,6 +23,7 @@ export function MotorFormFields({ form, areDetailsCollapsed = false }: MotorForm
         form={form}
         fieldName="name"
         placeholder={t('placeholders.name')}
+        hint={t('nameHint')}
         maxLength={MAX_MOTOR_NAME_LENGTH}
       />
       <HierarchyFields

@@ -12,6 +12,7 @@ interface MotorTextFieldProps extends TextInputProps {
   form: MotorForm;
   fieldName: (typeof TEXT_FIELD_NAMES)[number];
   unit?: string;
+  hint?: string;
 }
 
 /** Shows its error once it has been left with text in it, or after a refused save. */

@@ -25,9 +25,7 @@ export function SensorActions({ sensor, motorName }: SensorActionsProps) {
   const serial = sensor.id;
 
   async function unpairSensor() {
-    if (await submitWrite({ operation: 'unlinkSensor', args: { id: serial }, subject: serial })) {
-      showMessage({ kind: 'success', title: t('unpair.done', { serial }) });
-    }
+    await submitWrite({ operation: 'unlinkSensor', args: { id: serial }, subject: serial });
   }
 
   async function removeSensor() {

@@ -56,7 +56,6 @@ export function SensorDetailScreen({ navigation, route }: AppScreenProps<'Sensor
         <ScrollContent
           refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
         >
-          {isPending && <PendingMark hasLabel />}
           <SensorNotices sensor={sensor} nowMs={nowMs} />
           <SensorTiles sensor={sensor} nowMs={nowMs} />
           <SensorFacts sensor={sensor} motor={motor} />
@@ -76,7 +75,10 @@ export function SensorDetailScreen({ navigation, route }: AppScreenProps<'Sensor
 
   return (
     <Screen>
-      <Header onBack={navigation.goBack}>
+      <Header
+        onBack={navigation.goBack}
+        actions={isPending && <PendingMark hasLabel color="onHeaderSecondary" />}
+      >
         <HeaderTitle
           title={sensorId}
           subtitle={sensor?.paired === false ? t('noMotor') : motor?.name}

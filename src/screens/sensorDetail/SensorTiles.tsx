@@ -1,12 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { SensorDrawing } from '../../components/drawings/SensorDrawing';
 import { Text } from '../../components/Text';
+import { getWifiState } from '../../models/sensorList';
 import { MS_PER_MINUTE } from '../../models/time';
 import { getSignalLevel } from '../../models/wifiSignal';
 import type { Sensor } from '../../stores/api/generatedApi';
 import type { ColorName } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import { useFormatters } from '../shared/useFormatters';
 import { useIsNarrow } from '../shared/useIsNarrow';
 import { ValueTile, ValueTileGrid } from '../shared/ValueTile';
+
+const DRAWING_WIDTH = 240;
 
 const SIGNAL_ICONS = {
   strong: 'wifi-strength-4',
@@ -20,9 +27,18 @@ export function SensorTiles({ sensor, nowMs }: { sensor: Sensor; nowMs: number }
   const format = useFormatters();
   const { rssiDbm, batteryPct, batteryLow, lastReportAt, nextReportAt } = sensor;
   if (rssiDbm === null || batteryPct === null || lastReportAt === null || nextReportAt === null) {
-    return null;
+    return (
+      <Card style={styles.drawingCard}>
+        <SensorDrawing width={DRAWING_WIDTH} />
+        <Text color="textSecondary" align="center">
+          {t('detail.noReport')}
+        </Text>
+      </Card>
+    );
   }
   const signalLevel = getSignalLevel(rssiDbm);
+  // Mutes values that may no longer describe the sensor.
+  const reportedColor = getWifiState(sensor, nowMs) === 'online' ? 'text' : 'textSecondary';
   const msUntilNextReport = Date.parse(nextReportAt) - nowMs;
 
   return (
@@ -31,13 +47,14 @@ export function SensorTiles({ sensor, nowMs }: { sensor: Sensor; nowMs: number }
         <TileValue
           value={t(`detail.signalLevel.${signalLevel}`)}
           note={t('detail.signalValue', { value: format.formatNumber(rssiDbm) })}
+          color={reportedColor}
         />
       </ValueTile>
-      <ValueTile icon="battery-70" label={t('detail.battery')}>
+      <ValueTile icon="battery" label={t('detail.battery')}>
         <TileValue
           value={format.formatPercent(batteryPct)}
           note={t(batteryLow ? 'detail.batteryLow' : 'detail.batteryGood')}
-          color={batteryLow ? 'fault' : 'text'}
+          color={batteryLow ? 'fault' : reportedColor}
         />
       </ValueTile>
       <ValueTile icon="clock-outline" label={t('detail.lastReport')}>
@@ -72,3 +89,5 @@ function TileValue({ value, note, color }: { value: string; note: string; color?
     </>
   );
 }
+
+const styles = StyleSheet.create({ drawingCard: { alignItems: 'center', gap: spacing.md } });

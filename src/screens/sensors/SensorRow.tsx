@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexDirection: 'row', gap: spacing.sm },
   narrowSummary: { flexDirection: 'column', gap: spacing.xs },
   flexible: { flex: 1 },
-  statusColumn: { alignItems: 'flex-end', gap: spacing.xxs },
+  statusColumn: { alignItems: 'flex-end' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   nextStep: { marginTop: spacing.xs },
   // Laid over the row, so that a tap on the chevron reaches it.

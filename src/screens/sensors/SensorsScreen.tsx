@@ -18,7 +18,7 @@ import { useFormatters } from '../shared/useFormatters';
 import { SensorList } from './SensorList';
 
 const TABS: readonly SensorTab[] = ['paired', 'unpaired'];
-const DRAWING_WIDTH = 180;
+const DRAWING_WIDTH = 240;
 
 export function SensorsScreen() {
   const { t } = useTranslation(['sensors', 'common']);
