@@ -12,7 +12,7 @@ export interface RunningServer {
 export async function startServer(services: Services): Promise<RunningServer> {
   const { host, port } = services.config;
   const httpServer = await listen(createApp(services), host, port);
-  const worker = await startWorker(services);
+  const worker = startWorker(services);
   return {
     port: httpServer.port,
     async stop() {

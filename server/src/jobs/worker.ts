@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type CronItem, type Runner } from 'graphile-worker';
 import type { Services } from '../services.js';
 import { deleteExpiredRecords } from './expiredRecords.js';
 import { createMonitoringTasks, MONITORING_CRON_ITEMS } from './monitoringJobs.js';
 
 const CONCURRENCY = 2;
+const RESTART_DELAY_MS = 2000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 export const CRON_ITEMS: CronItem[] = [
@@ -15,8 +18,39 @@ export const CRON_ITEMS: CronItem[] = [
   },
 ];
 
-/** Runs queued and scheduled jobs. With several processes, each job runs in one of them. */
-export function startWorker(services: Services, cronItems = CRON_ITEMS): Promise<Runner> {
+/**
+ * Runs queued and scheduled jobs. With several processes, each job runs in one of them. `stop`
+ * resolves when the jobs in progress have finished.
+ */
+export function startWorker(services: Services, cronItems = CRON_ITEMS) {
+  const controller = new AbortController();
+  const finished = runUntilAborted(services, cronItems, controller.signal);
+  return {
+    stop(): Promise<void> {
+      controller.abort();
+      return finished;
+    },
+  };
+}
+
+/** A runner stops by itself on some database errors, such as failing to record a job's result. */
+async function runUntilAborted(services: Services, cronItems: CronItem[], signal: AbortSignal) {
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(services, cronItems);
+      await Promise.race([runner.promise, aborted]);
+      if (signal.aborted) {
+        await runner.stop();
+      }
+    } catch (error) {
+      services.logger.error({ err: error }, 'Job runner failed');
+    }
+    await Promise.race([sleep(RESTART_DELAY_MS, undefined, { ref: false }), aborted]);
+  }
+}
+
+function startRunner(services: Services, cronItems: CronItem[]): Promise<Runner> {
   const { pool, db, clock, logger } = services;
   return run({
     pgPool: pool,

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { onTestFinished } from 'vitest';
+import { onTestFailed, onTestFinished } from 'vitest';
 import { createApiClient } from './apiClient.js';
 
 /** Runs the production entry point, on the system clock, until the current test ends. */
@@ -20,8 +20,12 @@ export async function spawnServerProcess(environment: Record<string, string>) {
   }
   onTestFinished(async () => void (await sendSignal('SIGKILL')));
 
+  const logLines: string[] = [];
+  onTestFailed(() => console.error(logLines.join('\n')));
+
   const port = await new Promise<number>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      logLines.push(line);
       const entry = JSON.parse(line) as { msg: string; port: number };
       if (entry.msg === 'Server listening') {
         resolve(entry.port);

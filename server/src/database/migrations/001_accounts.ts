@@ -17,6 +17,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       password_hash text not null,
       units units not null default 'metric',
       language language not null default 'en',
+      has_chosen_language boolean not null default false,
       first_commission_email_sent boolean not null default false,
       deactivated_at timestamptz
     );

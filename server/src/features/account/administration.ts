@@ -39,7 +39,11 @@ export async function createUser(
     .executeTakeFirstOrThrow(() => new Error(`Organisation ${fields.orgId} does not exist`));
   const user = await db
     .insertInto('users')
-    .values({ ...fields, passwordHash: await hashPassword(password) })
+    .values({
+      ...fields,
+      hasChosenLanguage: fields.language !== undefined,
+      passwordHash: await hashPassword(password),
+    })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new Error(`A user with email ${fields.email} already exists`));

@@ -15,7 +15,11 @@ export async function getUser(db: Database, userId: string, config: Config): Pro
 
 export async function updateUser(db: Database, userId: string, update: UserUpdate): Promise<void> {
   if (Object.keys(update).length > 0) {
-    await db.updateTable('users').set(update).where('id', '=', userId).execute();
+    await db
+      .updateTable('users')
+      .set({ ...update, ...(update.language && { hasChosenLanguage: true }) })
+      .where('id', '=', userId)
+      .execute();
   }
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { userSchema } from '../account/accountSchemas.js';
+import { languageSchema, userSchema } from '../account/accountSchemas.js';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TOKEN_LENGTH = 200;
@@ -16,7 +16,13 @@ export const emailSchema = z
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const credentialsSchema = z
-  .object({ email: emailSchema, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) })
+  .object({
+    email: emailSchema,
+    password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+    language: languageSchema
+      .optional()
+      .meta({ description: "The phone's language. It is saved if the user has none yet." }),
+  })
   .meta({ id: 'Credentials' });
 
 export const refreshTokenBodySchema = z

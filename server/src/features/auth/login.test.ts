@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createMember } from '../../../test/support/members.js';
+import { createMember, type Member } from '../../../test/support/members.js';
 import { useTestServer } from '../../../test/support/testServer.js';
+import type { Language } from '../../localization/translator.js';
 import { createUser, deactivateUser } from '../account/administration.js';
 import type { LoginResult } from './authSchemas.js';
 import { RATE_LIMITS } from './rateLimits.js';
@@ -73,6 +74,41 @@ describe('POST /auth/login', () => {
       .executeTakeFirst();
 
     expect(user?.passwordHash).toMatch(/^\$argon2id\$/);
+  });
+});
+
+describe("the phone's language at sign-in", () => {
+  async function logInWithLanguage({ email, password }: Member, language: Language) {
+    const { body } = await server.api.post<LoginResult>('/auth/login', {
+      email,
+      password,
+      language,
+    });
+    return body.user.language;
+  }
+
+  it('is saved for a user without a language', async () => {
+    expect(await logInWithLanguage(await createMember(server), 'fr')).toBe('fr');
+  });
+
+  it("does not replace an earlier phone's language", async () => {
+    const member = await createMember(server);
+    await logInWithLanguage(member, 'es');
+
+    expect(await logInWithLanguage(member, 'fr')).toBe('es');
+  });
+
+  it("does not replace the administrator's choice", async () => {
+    const member = await createMember(server, { language: 'en' });
+
+    expect(await logInWithLanguage(member, 'fr')).toBe('en');
+  });
+
+  it("does not replace the user's choice", async () => {
+    const member = await createMember(server);
+    await member.api.patch('/me', { language: 'en' });
+
+    expect(await logInWithLanguage(member, 'fr')).toBe('en');
   });
 });
 

@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
 import type { Services } from '../../services.js';
-import { findActiveUserByEmail, getUser } from '../account/users.js';
+import { findActiveUserByEmail, getUser, updateUser } from '../account/users.js';
 import type { Credentials, LoginResult } from './authSchemas.js';
 import { verifyPassword } from './passwords.js';
 import { consumeAttempt, refundAttempt, type RateLimitCounter } from './rateLimits.js';
@@ -9,7 +9,7 @@ import { createSession } from './sessions.js';
 
 export async function logIn(
   { db, pool, clock, config }: Services,
-  { email, password }: Credentials,
+  { email, password, language }: Credentials,
   ipAddress: string,
 ): Promise<LoginResult> {
   // Counted before the check, so that concurrent attempts cannot exceed a limit.
@@ -23,12 +23,27 @@ export async function logIn(
   const user = await findActiveUserByEmail(db, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash);
   if (!user || !isPasswordCorrect) {
-    throw new ApiError('invalid_credentials', 'The email or password is incorrect');
+    throw createInvalidCredentialsError();
   }
   await refundAttempt(pool, counters);
 
-  return runInTransaction(db, async (transaction) => ({
-    ...(await createSession(transaction, user.id, clock.now(), config)),
-    user: await getUser(transaction, user.id, config),
-  }));
+  return runInTransaction(db, async (transaction) => {
+    // A password reset may have committed while the old password was being verified.
+    const { hasChosenLanguage } = await transaction
+      .selectFrom('users')
+      .select('hasChosenLanguage')
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(createInvalidCredentialsError);
+    if (language && !hasChosenLanguage) {
+      await updateUser(transaction, user.id, { language });
+    }
+    const tokens = await createSession(transaction, user.id, clock.now(), config);
+    return { ...tokens, user: await getUser(transaction, user.id, config) };
+  });
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'The email or password is incorrect');
 }
