@@ -7,7 +7,7 @@ test('pending and failed changes', async ({ app, page, t, captureScreen }) => {
     motors: [{ name: MOTOR_NAME, location: 'Riverside' }],
   });
   await app.getRow(MOTOR_NAME).click();
-  await expect(app.getText(t('motorDetail:verdict.normal.headline'))).toBeVisible();
+  await expect(page.getByText(t('motorDetail:verdict.normal.advice'))).toBeVisible();
   await app.setOnline(false);
   const syncBar = page.getByTestId('sync-bar').last();
   const closeSheetButton = page
@@ -22,7 +22,7 @@ test('pending and failed changes', async ({ app, page, t, captureScreen }) => {
   await app.getRow(t('motorDetail:repair.enter')).click();
   await app.getButton(t('motorDetail:repair.enterConfirm')).click();
   await syncBar.click();
-  await expect(app.getText(t('sync:sheet.waiting'))).toBeVisible();
+  await expect(app.getText(t('sync:sheet.waitingNote'))).toBeVisible();
   await captureScreen('sync-sheet-waiting');
   await closeSheetButton.click();
 
