@@ -6,7 +6,7 @@ import { typography } from '../../theme/typography';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { ChartCanvas } from './ChartCanvas';
-import { buildChartFrame, CHART_KIT_PADDING, layOutPlot, type CanvasSize } from './chartFrame';
+import { buildChartFrame, CHART_KIT_PADDING, layOutPlot } from './chartFrame';
 import { ChartGestureArea } from './ChartGestureArea';
 import type { ChartModel } from './chartModel';
 import { ChartToolbar } from './ChartToolbar';
@@ -15,8 +15,9 @@ import { useChartView, type ChartActions } from './useChartView';
 
 interface ChartProps {
   model: ChartModel;
-  /** The drawing's height. Without it the card fills its parent, in a flatter layout. */
-  canvasHeight?: number;
+  canvasHeight: number;
+  /** Puts the readout and buttons beside the plot, where height is scarce. */
+  isWide?: boolean;
   legend?: ReactNode;
   onHoldStart: () => void;
   ref?: Ref<ChartActions>;
@@ -26,16 +27,23 @@ interface ChartProps {
 const MAX_AXIS_FONT_SCALE = 1.3;
 
 /** A zoomable line chart with a cursor. The view is its own state, so a gesture renders only it. */
-export function Chart({ model, canvasHeight, legend, onHoldStart, ref }: ChartProps) {
+export function Chart({
+  model,
+  canvasHeight,
+  isWide = false,
+  legend,
+  onHoldStart,
+  ref,
+}: ChartProps) {
   const { t } = useTranslation('charts');
   const { fontScale } = useWindowDimensions();
-  const [size, setSize] = useState<CanvasSize>({ width: 0, height: 0 });
+  const [canvasWidth, setCanvasWidth] = useState(0);
   const { viewport, cursorX, actions } = useChartView(model);
   useImperativeHandle(ref, () => actions, [actions]);
 
-  const isFilling = canvasHeight === undefined;
   const fontSize = typography.caption.fontSize * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
-  const frame = buildChartFrame(model, viewport, cursorX, size.width);
+  const size = { width: canvasWidth, height: canvasHeight };
+  const frame = buildChartFrame(model, viewport, cursorX, canvasWidth);
   const plot = layOutPlot(model, frame, size, fontSize);
   const positionLabel = t('controls.position', {
     start: model.xAxis.formatValue(viewport.min),
@@ -43,35 +51,37 @@ export function Chart({ model, canvasHeight, legend, onHoldStart, ref }: ChartPr
   });
 
   return (
-    <Card padded={false} style={[styles.card, isFilling && styles.fill]}>
-      <View style={styles.header}>
-        <ChartToolbar model={model} frame={frame} actions={actions} isSingleRow={isFilling} />
-        <Text variant="caption" color="textSecondary" style={!isFilling && styles.yAxisTitle}>
-          {model.yAxis.title}
-        </Text>
-      </View>
-      <View
-        onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
-        style={isFilling ? styles.fill : { height: canvasHeight }}
-        testID="chart-canvas"
-      >
-        {plot.right > plot.left && plot.bottom > plot.top && (
-          <>
-            <ChartCanvas model={model} frame={frame} plot={plot} size={size} />
-            <ChartGestureArea
-              left={plot.left}
-              top={plot.top}
-              width={plot.right - plot.left}
-              height={plot.bottom - plot.top}
-              actions={actions}
-              summary={model.summary}
-              onHoldStart={onHoldStart}
-            />
-          </>
-        )}
-      </View>
-      <View style={[styles.positionBar, { marginLeft: plot.left }]}>
-        <PositionBar viewport={viewport} bounds={model.limits.bounds} label={positionLabel} />
+    <Card padded={false} style={styles.card}>
+      <View style={isWide && styles.wideBody}>
+        <ChartToolbar model={model} frame={frame} actions={actions} isColumn={isWide} />
+        <View style={isWide ? styles.widePlotColumn : styles.plotColumn}>
+          <Text variant="caption" color="textSecondary" style={styles.yAxisTitle}>
+            {model.yAxis.title}
+          </Text>
+          <View
+            onLayout={({ nativeEvent }) => setCanvasWidth(nativeEvent.layout.width)}
+            style={{ height: canvasHeight }}
+            testID="chart-canvas"
+          >
+            {plot.right > plot.left && (
+              <>
+                <ChartCanvas model={model} frame={frame} plot={plot} size={size} />
+                <ChartGestureArea
+                  left={plot.left}
+                  top={plot.top}
+                  width={plot.right - plot.left}
+                  height={plot.bottom - plot.top}
+                  actions={actions}
+                  summary={model.summary}
+                  onHoldStart={onHoldStart}
+                />
+              </>
+            )}
+          </View>
+          <View style={[styles.positionBar, { marginLeft: plot.left }]}>
+            <PositionBar viewport={viewport} bounds={model.limits.bounds} label={positionLabel} />
+          </View>
+        </View>
       </View>
       {legend}
     </Card>
@@ -80,8 +90,9 @@ export function Chart({ model, canvasHeight, legend, onHoldStart, ref }: ChartPr
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  fill: { flex: 1 },
-  header: { paddingHorizontal: spacing.md },
-  yAxisTitle: { marginTop: spacing.sm },
+  wideBody: { flexDirection: 'row' },
+  plotColumn: { marginTop: spacing.sm },
+  widePlotColumn: { flex: 1 },
+  yAxisTitle: { marginHorizontal: spacing.md, marginBottom: spacing.xxs },
   positionBar: { marginTop: spacing.xs, marginRight: CHART_KIT_PADDING.right },
 });

@@ -48,19 +48,20 @@ export const ChartGestureArea = memo(function ChartGestureArea({
     }
   }
 
+  // Every update sets React state, so the callbacks run on the JavaScript thread.
   const pinch = usePinchGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onUpdate: ({ scaleChange, focalX }) => actions.zoom(scaleChange, focalX / width),
   });
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     averageTouches: true,
     activeOffsetX: [-PAN_START_DISTANCE, PAN_START_DISTANCE],
     failOffsetY: [-PAN_VERTICAL_TOLERANCE, PAN_VERTICAL_TOLERANCE],
     onUpdate: ({ changeX }) => actions.pan(changeX / width),
   });
   const hold = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activateAfterLongPress: HOLD_DURATION_MS,
     onActivate: (event) => {
       onHoldStart();
@@ -69,13 +70,13 @@ export const ChartGestureArea = memo(function ChartGestureArea({
     onUpdate: moveCursor,
   });
   const doubleTap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
     onActivate: () => actions.reset(),
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: TAP_MAX_DISTANCE,
     onActivate: ({ x }) => actions.selectAt(x / width, width),
   });

@@ -21,10 +21,13 @@ export function ChartReadout({ caption, readout, onStep }: ChartReadoutProps) {
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not give the adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label={caption}
       aria-valuetext={
-        readout ? `${readout.value} ${readout.unit}, ${readout.detail}` : t('cursor.none')
+        readout
+          ? [`${readout.value} ${readout.unit}`, ...readout.details].join(', ')
+          : t('cursor.none')
       }
       accessibilityActions={STEP_ACTIONS}
       onAccessibilityAction={(event) =>

@@ -8,14 +8,14 @@ import type { ChartFrame } from './chartFrame';
 import type { ChartModel } from './chartModel';
 import { ChartReadout } from './ChartReadout';
 import type { ChartActions } from './useChartView';
-import { ZoomButtons } from './ZoomButtons';
+import { ZOOM_BUTTONS_WIDTH, ZoomButtons } from './ZoomButtons';
 
 interface ChartToolbarProps {
   model: ChartModel;
   frame: ChartFrame;
   actions: ChartActions;
-  /** Puts the readout's detail beside its value, to leave more height for the plot. */
-  isSingleRow: boolean;
+  /** Stacks the parts in a column beside the plot, instead of above it. */
+  isColumn: boolean;
 }
 
 const BUTTON_ZOOM_FACTOR = 3;
@@ -23,7 +23,7 @@ const BUTTON_ZOOM_FACTOR = 3;
 const CURSOR_STEP_COUNT = 20;
 
 /** The readout and the zoom buttons. */
-export function ChartToolbar({ model, frame, actions, isSingleRow }: ChartToolbarProps) {
+export function ChartToolbar({ model, frame, actions, isColumn }: ChartToolbarProps) {
   const { t } = useTranslation('charts');
   const { series, limits } = model;
   const { viewport, cursor } = frame;
@@ -50,48 +50,50 @@ export function ChartToolbar({ model, frame, actions, isSingleRow }: ChartToolba
     actions.show(centerViewport(x, getSpan(viewport)), x);
   }
 
-  const detail = (
-    <Text
-      variant="secondary"
-      color="textSecondary"
-      numberOfLines={isSingleRow ? 2 : 1}
-      adjustsFontSizeToFit
-      style={isSingleRow && styles.inlineDetail}
-      testID="chart-detail"
-    >
-      {readout?.detail ?? t('cursor.none')}
-    </Text>
+  const zoomButtons = (
+    <ZoomButtons
+      canZoomIn={canZoomIn(viewport, limits)}
+      canZoomOut={isZoomed}
+      canReset={isZoomed || isSelected}
+      onZoomIn={zoomIn}
+      onZoomOut={() => actions.zoom(1 / BUTTON_ZOOM_FACTOR, 0.5)}
+      onReset={actions.reset}
+    />
   );
 
   return (
-    <View>
+    <View style={[styles.toolbar, isColumn && styles.column]}>
       <View style={styles.row}>
         <ChartReadout
           caption={t(`cursor.${isSelected ? 'selected' : model.automaticCursor}`)}
           readout={readout}
           onStep={stepCursor}
         />
-        {isSingleRow && detail}
-        <ZoomButtons
-          canZoomIn={canZoomIn(viewport, limits)}
-          canZoomOut={isZoomed}
-          canReset={isZoomed || isSelected}
-          onZoomIn={zoomIn}
-          onZoomOut={() => actions.zoom(1 / BUTTON_ZOOM_FACTOR, 0.5)}
-          onReset={actions.reset}
-        />
+        {!isColumn && zoomButtons}
       </View>
-      {!isSingleRow && detail}
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        numberOfLines={isColumn ? undefined : 1}
+        adjustsFontSizeToFit={!isColumn}
+        style={isColumn && styles.columnDetail}
+        testID="chart-detail"
+      >
+        {readout?.details.join(isColumn ? '\n' : ' · ') ?? t('cursor.none')}
+      </Text>
+      {isColumn && zoomButtons}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  toolbar: { marginHorizontal: spacing.md },
+  column: { width: ZOOM_BUTTONS_WIDTH, marginRight: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  inlineDetail: { flex: 1, marginBottom: spacing.xxs },
+  columnDetail: { flex: 1 },
 });

@@ -13,14 +13,20 @@ interface PositionBarProps {
 const BAR_HEIGHT = 6;
 const MIN_THUMB_WIDTH = 12;
 
-/** Shows which part of the x axis is in view. */
+/** Shows which part of the x axis is in view, and is blank while all of it is. */
 export function PositionBar({ viewport, bounds, label }: PositionBarProps) {
   const styles = useStyles();
   const getShare = (span: number) => ({ flexGrow: (100 * span) / getSpan(bounds) });
   const isZoomed = getSpan(viewport) < getSpan(bounds);
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.track} testID="chart-position">
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.bar, isZoomed && styles.track]}
+      testID="chart-position"
+    >
       <View style={getShare(viewport.min - bounds.min)} />
       <View style={[isZoomed && styles.thumb, getShare(getSpan(viewport))]} />
       <View style={getShare(bounds.max - viewport.max)} />
@@ -29,11 +35,7 @@ export function PositionBar({ viewport, bounds, label }: PositionBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    height: BAR_HEIGHT,
-    borderRadius: radius.full,
-    backgroundColor: colors.track,
-  },
+  bar: { flexDirection: 'row', height: BAR_HEIGHT, borderRadius: radius.full },
+  track: { backgroundColor: colors.track },
   thumb: { minWidth: MIN_THUMB_WIDTH, borderRadius: radius.full, backgroundColor: colors.primary },
 }));

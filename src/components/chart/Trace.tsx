@@ -27,7 +27,15 @@ export function Trace({ series, segments, plot, minSpan, color }: TraceProps) {
 
   return (
     <>
-      {line !== '' && <Path {...stroke} d={line} strokeWidth={LINE_WIDTH} strokeLinejoin="round" />}
+      {line !== '' && (
+        <Path
+          {...stroke}
+          d={line}
+          strokeWidth={LINE_WIDTH}
+          strokeLinejoin="round"
+          testID="chart-trace"
+        />
+      )}
       {dots !== '' && <Path {...stroke} d={dots} strokeWidth={DOT_DIAMETER} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import { IconButton } from '../IconButton';
 
 interface ZoomButtonsProps {
@@ -11,6 +11,8 @@ interface ZoomButtonsProps {
   onZoomOut: () => void;
   onReset: () => void;
 }
+
+export const ZOOM_BUTTONS_WIDTH = 3 * sizes.touchTarget + 2 * spacing.xs;
 
 export function ZoomButtons(props: ZoomButtonsProps) {
   const { t } = useTranslation('charts');

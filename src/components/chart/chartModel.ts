@@ -19,7 +19,7 @@ export interface Readout {
   value: string;
   unit: string;
   /** Where the value is on the x axis, and what it means there. */
-  detail: string;
+  details: string[];
   color?: ColorName;
 }
 

@@ -32,6 +32,17 @@ const SECONDS_PER_MINUTE = 60;
 /** Covers the error of the sensor's speed estimate. */
 const HARMONIC_TOLERANCE = 0.02;
 
+/** Frequency in multiples of running speed. The bin that contains a harmonic has a whole order. */
+export function getOrder(
+  frequencyHz: number,
+  shaftFrequencyHz: number,
+  binWidthHz: number,
+): number {
+  const order = frequencyHz / shaftFrequencyHz;
+  const distanceHz = Math.abs(order - Math.round(order)) * shaftFrequencyHz;
+  return distanceHz <= binWidthHz / 2 ? Math.round(order) : order;
+}
+
 function findHarmonics(spectrum: Series, shaftFrequencyHz: number, source: SpectrumSource) {
   const coveredBand = { min: spectrum.xs[0] ?? Infinity, max: getNyquistHz(source) };
   const indices = HARMONIC_ORDERS.map((order) => order * shaftFrequencyHz)

@@ -22,13 +22,17 @@ interface TickLayout {
   overhang: number;
 }
 
-/** The width of a digit of IBM Plex Sans, in em. Letters and separators average less. */
-const CHARACTER_WIDTH_EM = 0.6;
+/** Widths in IBM Plex Sans. Letters average less than a digit. */
+const DIGIT_WIDTH_EM = 0.6;
+const SEPARATOR_WIDTH_EM = 0.28;
+const SEPARATOR_PATTERN = /[\s.,:]/g;
 const LABEL_GAP_EM = 0.75;
 const PREFERRED_TICK_SPACING_EM = 4.5;
 
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return text.length * CHARACTER_WIDTH_EM * fontSize;
+  const separatorCount = text.match(SEPARATOR_PATTERN)?.length ?? 0;
+  const digitCount = text.length - separatorCount;
+  return (digitCount * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM) * fontSize;
 }
 
 /** The number of decimals that tells apart the ticks of `range`. */

@@ -38,16 +38,11 @@ export interface TrendStatistics {
 /** Twice the hourly sample interval plus 5 minutes: the silence after which a sensor is offline. */
 const MAX_JOINED_INTERVAL_MS = 125 * MS_PER_MINUTE;
 
-/** Whether the motor was running, in `mode` if one is given. */
-export function isActiveReading(reading: TrendReading, mode?: TrendMode): boolean {
-  return reading.running && (mode === undefined || reading.baselineMmS === mode.baselineMmS);
-}
-
-/** Vibration in mm/s against time. The line breaks at gaps, and around inactive readings. */
-export function buildTrendSeries(readings: TrendReading[], mode?: TrendMode): Series {
+/** Vibration in mm/s against time. The line breaks at gaps, and around stopped readings. */
+export function buildTrendSeries(readings: TrendReading[]): Series {
   const segments: Segment[] = [];
   readings.forEach((reading, index) => {
-    const isMuted = !isActiveReading(reading, mode);
+    const isMuted = !reading.running;
     const intervalMs = reading.takenAtMs - (readings[index - 1]?.takenAtMs ?? -Infinity);
     const segment = segments[segments.length - 1];
     if (segment?.isMuted === isMuted && intervalMs <= MAX_JOINED_INTERVAL_MS) {
@@ -109,13 +104,10 @@ export function findTrendModes(readings: TrendReading[]): TrendMode[] {
     .sort((left, right) => left.rpm - right.rpm);
 }
 
-/** Null when the motor never ran, in `mode` if one is given. */
-export function calculateTrendStatistics(
-  readings: TrendReading[],
-  mode?: TrendMode,
-): TrendStatistics | null {
+/** Over the running readings. Null when there are none. */
+export function calculateTrendStatistics(readings: TrendReading[]): TrendStatistics | null {
   const valuesMmS = readings
-    .filter((reading) => isActiveReading(reading, mode))
+    .filter((reading) => reading.running)
     .map((reading) => reading.vibRmsMmS);
   const [lowestMmS, highestMmS] = extent(valuesMmS);
   if (lowestMmS === undefined) {

@@ -4,7 +4,6 @@ import {
   buildLimitSpans,
   buildTrendSeries,
   calculateTrendStatistics,
-  isActiveReading,
   type LimitSpan,
   type TrendMode,
   type TrendReading,
@@ -21,19 +20,21 @@ export interface TrendAnalysis {
   events: TrendEvents;
 }
 
-/** With a `mode`, the other modes' readings are muted and its limits span the whole period. */
+/** With a `mode`, only its readings are kept, so that one set of limits applies to them all. */
 export function analyseTrend(
-  readings: TrendReading[],
+  allReadings: TrendReading[],
   timeline: MotorTimeline,
   mode?: TrendMode,
 ): TrendAnalysis {
-  const events = buildTrendEvents(timeline, readings);
-  const activeReadings = readings.filter((reading) => isActiveReading(reading, mode));
+  const events = buildTrendEvents(timeline, allReadings);
+  const readings = mode
+    ? allReadings.filter((reading) => reading.baselineMmS === mode.baselineMmS)
+    : allReadings;
   return {
     readings,
-    series: buildTrendSeries(readings, mode),
-    limitSpans: buildLimitSpans(activeReadings, events.period),
-    statistics: calculateTrendStatistics(readings, mode),
+    series: buildTrendSeries(readings),
+    limitSpans: buildLimitSpans(readings, events.period),
+    statistics: calculateTrendStatistics(readings),
     events,
   };
 }

@@ -1,6 +1,6 @@
 import { useCallback, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chart } from '../../components/chart/Chart';
 import type { ChartModel } from '../../components/chart/chartModel';
 import type { ChartActions } from '../../components/chart/useChartView';
@@ -18,7 +18,7 @@ export type ChartPageHandle = Pick<ChartActions, 'show'>;
 interface ChartPageProps {
   model: ChartModel;
   source: Refreshable;
-  /** Above the chart, or at the top of the side panel in landscape. */
+  /** Above the chart. In landscape they follow it, so that the chart fills the screen. */
   controls: ReactNode;
   legend?: ReactNode;
   /** Figures and lists that follow the chart. */
@@ -26,12 +26,11 @@ interface ChartPageProps {
   ref?: Ref<ChartPageHandle>;
 }
 
-/** One scrolling column in portrait. In landscape, the chart beside a scrolling panel. */
 export function ChartPage({ model, source, controls, legend, children, ref }: ChartPageProps) {
   const { t } = useTranslation('charts');
   const { haptics } = useServices();
   const { isLandscape, canvasHeight } = useChartLayout();
-  const { paddingLeft, paddingRight, paddingTop, paddingBottom } = useContentPadding();
+  const contentPadding = useContentPadding();
   const scrollRef = useRef<ScrollView>(null);
   const chartRef = useRef<ChartActions>(null);
   const confirmHold = useCallback(() => haptics.playFeedback('selection'), [haptics]);
@@ -39,55 +38,35 @@ export function ChartPage({ model, source, controls, legend, children, ref }: Ch
   useImperativeHandle(ref, () => ({
     show(viewport, cursorX) {
       chartRef.current?.show(viewport, cursorX);
-      if (!isLandscape) scrollRef.current?.scrollTo({ y: 0 });
+      scrollRef.current?.scrollTo({ y: 0 });
     },
   }));
 
-  const chart = (
-    <Chart
-      ref={chartRef}
-      model={model}
-      canvasHeight={canvasHeight}
-      legend={isLandscape ? undefined : legend}
-      onHoldStart={confirmHold}
-    />
-  );
-  const edgePadding = isLandscape
-    ? { paddingTop: spacing.sm, paddingBottom: paddingBottom - spacing.sm }
-    : { paddingTop, paddingBottom };
-
   return (
-    <View style={[styles.page, isLandscape && { paddingRight }]}>
-      {isLandscape && (
-        <View style={[styles.chartColumn, edgePadding, { paddingLeft }]}>{chart}</View>
-      )}
-      <ScrollView
-        ref={scrollRef}
-        style={isLandscape && styles.sidePanel}
-        contentContainerStyle={[
-          styles.content,
-          edgePadding,
-          !isLandscape && { paddingLeft, paddingRight },
-        ]}
-        refreshControl={
-          <PullToRefresh refreshing={source.isRefreshing} onRefresh={source.refresh} />
-        }
-      >
-        {controls}
-        {!isLandscape && chart}
-        {children}
-        {isLandscape && legend}
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('hint')}
-        </Text>
-      </ScrollView>
-    </View>
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={[contentPadding, styles.content, isLandscape && styles.landscape]}
+      refreshControl={<PullToRefresh refreshing={source.isRefreshing} onRefresh={source.refresh} />}
+    >
+      {!isLandscape && controls}
+      <Chart
+        ref={chartRef}
+        model={model}
+        canvasHeight={canvasHeight}
+        isWide={isLandscape}
+        legend={legend}
+        onHoldStart={confirmHold}
+      />
+      {isLandscape && controls}
+      {children}
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t('hint')}
+      </Text>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', gap: spacing.md },
-  chartColumn: { flex: 1 },
-  sidePanel: { flex: 1 },
   content: { gap: spacing.md },
+  landscape: { paddingTop: spacing.sm },
 });

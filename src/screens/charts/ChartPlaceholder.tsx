@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { ZOOM_BUTTONS_WIDTH } from '../../components/chart/ZoomButtons';
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
 import { useContentPadding } from '../../components/useContentPadding';
@@ -34,7 +35,7 @@ interface ChartLoadStateProps {
 export function ChartLoadState({ error, onRetry }: ChartLoadStateProps) {
   const { t } = useTranslation(['charts', 'common']);
   const getErrorMessage = useErrorMessage();
-  const { isLandscape, canvasHeight } = useChartLayout();
+  const { canvasHeight } = useChartLayout();
 
   if (error) {
     return (
@@ -42,31 +43,27 @@ export function ChartLoadState({ error, onRetry }: ChartLoadStateProps) {
     );
   }
   return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label={t('common:loading')}
-      style={[styles.skeleton, isLandscape && styles.fill]}
-    >
+    <Card accessible role="progressbar" aria-label={t('common:loading')} style={styles.skeleton}>
       <View style={styles.toolbar}>
         <View style={styles.readout}>
           <Skeleton width="50%" height={12} />
           <Skeleton width="70%" height={24} />
-          {!isLandscape && <Skeleton width="90%" height={14} />}
+          <Skeleton width="90%" height={14} />
         </View>
-        <Skeleton width={TOOLBAR_WIDTH} height={sizes.touchTarget} borderRadius={radius.control} />
+        <Skeleton
+          width={ZOOM_BUTTONS_WIDTH}
+          height={sizes.touchTarget}
+          borderRadius={radius.control}
+        />
       </View>
-      <Skeleton height={canvasHeight} style={isLandscape && styles.fill} />
+      <Skeleton height={canvasHeight} />
     </Card>
   );
 }
 
-const TOOLBAR_WIDTH = 3 * sizes.touchTarget + 2 * spacing.xs;
-
 const styles = StyleSheet.create({
   placeholder: { flex: 1, gap: spacing.md },
-  skeleton: { gap: spacing.xxl, padding: spacing.md },
-  fill: { flex: 1 },
+  skeleton: { flexShrink: 1, gap: spacing.xxl, padding: spacing.md },
   toolbar: { flexDirection: 'row', gap: spacing.md },
   readout: { flex: 1, gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { QuantityText } from '../../../components/QuantityText';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -44,7 +45,10 @@ export function SpectrumLineList({ title, lines, onSelect, testID }: SpectrumLin
                 </Text>
               )}
             </View>
-            <QuantityText value={line.value} unit={line.unit} variant="rowTitle" />
+            <View style={styles.amplitude}>
+              <QuantityText value={line.value} unit={line.unit} variant="rowTitle" />
+            </View>
+            <Icon name="magnify-plus-outline" size={ICON_SIZE} color="primary" />
           </Pressable>
         ))}
       </RowGroup>
@@ -55,6 +59,8 @@ export function SpectrumLineList({ title, lines, onSelect, testID }: SpectrumLin
 /** Fixed column widths align the rows, and make all of them wrap together in a narrow list. */
 const FREQUENCY_WIDTH = 92;
 const ORDER_WIDTH = 90;
+const AMPLITUDE_WIDTH = 100;
+const ICON_SIZE = 20;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
@@ -75,4 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   frequency: { minWidth: FREQUENCY_WIDTH },
   order: { minWidth: ORDER_WIDTH },
+  amplitude: { minWidth: AMPLITUDE_WIDTH, alignItems: 'flex-end' },
 }));

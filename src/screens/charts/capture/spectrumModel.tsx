@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ChartModel } from '../../../components/chart/chartModel';
 import { findPeakNear } from '../../../models/chart/peaks';
 import { getPoint } from '../../../models/chart/series';
-import type { SpectrumAnalysis } from '../../../models/chart/spectrumAnalysis';
+import { getOrder, type SpectrumAnalysis } from '../../../models/chart/spectrumAnalysis';
 import { createLinearTickGenerator } from '../../../models/chart/ticks';
 import { MIN_VISIBLE_INTERVAL_COUNT } from '../../../models/chart/viewport';
 import type { Formatters } from '../../../models/formatters';
@@ -49,7 +49,10 @@ export function createSpectrumModel(
     return {
       frequencyHz,
       frequency: formatFrequency(format, frequencyHz),
-      order: shaftFrequencyHz === null ? null : formatOrder(frequencyHz / shaftFrequencyHz),
+      order:
+        shaftFrequencyHz === null
+          ? null
+          : formatOrder(getOrder(frequencyHz, shaftFrequencyHz, binWidthHz)),
       value: scale.formatValue(y),
       unit: scale.unit,
     };
@@ -84,7 +87,7 @@ export function createSpectrumModel(
     getLine,
     getReadout(index) {
       const { value, unit, frequency, order } = getLine(index);
-      return { value, unit, detail: order === null ? frequency : `${frequency} · ${order}` };
+      return { value, unit, details: order === null ? [frequency] : [frequency, order] };
     },
     summary: [
       t('spectrum.summary', { end: formatRoundFrequency(format, nyquistHz) }),

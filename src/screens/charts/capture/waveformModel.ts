@@ -46,7 +46,7 @@ export function createWaveformModel(
       formatValue: formatTime,
     },
     yAxis: {
-      title: SYMBOLS.acceleration,
+      title: t('waveform.yAxis'),
       getRange: () => ({ min: -limitG, max: limitG }),
       formatTick: format.formatCompactNumber,
     },
@@ -57,7 +57,7 @@ export function createWaveformModel(
       return {
         value: formatSignificant(format, y),
         unit: SYMBOLS.acceleration,
-        detail: t('waveform.at', { time: formatTime(x) }),
+        details: [t('waveform.at', { time: formatTime(x) })],
       };
     },
     summary: t('waveform.summary', {

@@ -3,15 +3,13 @@ import type { Plot } from '../../../components/chart/chartModel';
 import { clipRanges } from '../../../models/chart/series';
 import type { LimitSpan, Limits } from '../../../models/chart/trend';
 import { useTheme } from '../../../theme/useTheme';
-import { LIMIT_COLORS, LIMIT_DASHES, LIMIT_NAMES } from './trendAppearance';
+import { BANDS, LIMIT_COLORS, LIMIT_DASHES, LIMIT_NAMES } from './trendAppearance';
 
 interface LimitBandsProps {
   plot: Plot;
 
   spans: LimitSpan[];
 }
-
-const BAND_OPACITY = { fault: 0.1, warning: 0.14 };
 
 /** The warning and fault bands with their lines, stepping wherever the operating mode changes. */
 export function LimitBands({ plot, spans }: LimitBandsProps) {
@@ -33,8 +31,16 @@ export function LimitBands({ plot, spans }: LimitBandsProps) {
 
   return (
     <>
-      <Path d={faultBand.join('')} fill={colors.fault} fillOpacity={BAND_OPACITY.fault} />
-      <Path d={warningBand.join('')} fill={colors.warningFill} fillOpacity={BAND_OPACITY.warning} />
+      <Path
+        d={faultBand.join('')}
+        fill={colors[BANDS.fault.color]}
+        fillOpacity={BANDS.fault.opacity}
+      />
+      <Path
+        d={warningBand.join('')}
+        fill={colors[BANDS.warning.color]}
+        fillOpacity={BANDS.warning.opacity}
+      />
       {LIMIT_NAMES.map((name) => (
         <Path
           key={name}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { findTrendModes, type TrendReading } from '../../../models/chart/trend';
@@ -17,6 +17,9 @@ interface TrendChartProps {
   timeline: MotorTimeline;
   source: Refreshable;
   periodPicker: ReactNode;
+  /** Identifies the selected operating mode. Undefined selects all modes. */
+  modeBaselineMmS: number | undefined;
+  onSelectMode: (baselineMmS: number | undefined) => void;
 }
 
 const STATISTIC_NAMES = ['lowest', 'average', 'highest'] as const;
@@ -28,12 +31,21 @@ function getNoteName({ readings, statistics, limitSpans }: TrendAnalysis) {
   return limitSpans.length === 0 ? 'noLimits' : null;
 }
 
-export function TrendChart({ readings, timeline, source, periodPicker }: TrendChartProps) {
+export function TrendChart({
+  readings,
+  timeline,
+  source,
+  periodPicker,
+  modeBaselineMmS,
+  onSelectMode,
+}: TrendChartProps) {
   const { t } = useTranslation('charts');
   const format = useFormatters();
-  const [selectedBaselineMmS, setSelectedBaselineMmS] = useState<number>();
   const modes = useMemo(() => findTrendModes(readings), [readings]);
-  const mode = modes.find(({ baselineMmS }) => baselineMmS === selectedBaselineMmS);
+  const hasSeveralModes = modes.length > 1;
+  const mode = hasSeveralModes
+    ? modes.find(({ baselineMmS }) => baselineMmS === modeBaselineMmS)
+    : undefined;
   const analysis = useMemo(
     () => analyseTrend(readings, timeline, mode),
     [readings, timeline, mode],
@@ -41,7 +53,6 @@ export function TrendChart({ readings, timeline, source, periodPicker }: TrendCh
   const model = useMemo(() => createTrendModel(analysis, format, t), [analysis, format, t]);
   const { series, statistics, limitSpans, events } = analysis;
   const noteName = getNoteName(analysis);
-  const mutedLabel = mode ? t('trend.legend.inactive') : t('trend.stopped');
 
   return (
     <ChartPage
@@ -50,11 +61,11 @@ export function TrendChart({ readings, timeline, source, periodPicker }: TrendCh
       controls={
         <>
           {periodPicker}
-          {modes.length > 1 && (
+          {hasSeveralModes && (
             <ModePicker
               modes={modes}
               selectedMode={mode}
-              onSelect={(selectedMode) => setSelectedBaselineMmS(selectedMode?.baselineMmS)}
+              onSelect={(selectedMode) => onSelectMode(selectedMode?.baselineMmS)}
             />
           )}
         </>
@@ -63,7 +74,7 @@ export function TrendChart({ readings, timeline, source, periodPicker }: TrendCh
         <TrendLegend
           events={events}
           hasSteppedLimits={limitSpans.length > 1}
-          mutedLabel={series.segments.some((segment) => segment.isMuted) ? mutedLabel : null}
+          hasStoppedReadings={series.segments.some((segment) => segment.isMuted)}
         />
       }
     >

@@ -9,6 +9,7 @@ import { useTheme } from '../../../theme/useTheme';
 import {
   ALERT_KINDS,
   ALERT_MARKERS,
+  BANDS,
   LIMIT_COLORS,
   LIMIT_DASHES,
   LIMIT_NAMES,
@@ -19,8 +20,7 @@ interface TrendLegendProps {
   events: TrendEvents;
   /** True when the limits step between modes, and so have no labels in the plot. */
   hasSteppedLimits: boolean;
-  /** Names the grey readings, if there are any. */
-  mutedLabel: string | null;
+  hasStoppedReadings: boolean;
 }
 
 const SYMBOL_SIZE = sizes.iconSmall;
@@ -41,7 +41,7 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
 }
 
 /** Explains only the marks that this trend has. */
-export function TrendLegend({ events, hasSteppedLimits, mutedLabel }: TrendLegendProps) {
+export function TrendLegend({ events, hasSteppedLimits, hasStoppedReadings }: TrendLegendProps) {
   const { t } = useTranslation('charts');
   const { colors } = useTheme();
   const limitNames = hasSteppedLimits ? LIMIT_NAMES : [];
@@ -49,7 +49,7 @@ export function TrendLegend({ events, hasSteppedLimits, mutedLabel }: TrendLegen
     events.alerts.some((alert) => alert.kind === kind),
   );
   const hasRepair = events.repairs.length > 0;
-  if (!hasSteppedLimits && alertKinds.length === 0 && !hasRepair && mutedLabel === null) {
+  if (!hasSteppedLimits && alertKinds.length === 0 && !hasRepair && !hasStoppedReadings) {
     return null;
   }
 
@@ -57,6 +57,16 @@ export function TrendLegend({ events, hasSteppedLimits, mutedLabel }: TrendLegen
     <View style={styles.legend} testID="trend-legend">
       {limitNames.map((name) => (
         <LegendItem key={name} label={t(`trend.${name}`)}>
+          {name !== 'baseline' && (
+            <Rect
+              x={2}
+              y={0}
+              width={12}
+              height={CENTER}
+              fill={colors[BANDS[name].color]}
+              fillOpacity={BANDS[name].opacity}
+            />
+          )}
           <Path
             d={LINE_SYMBOL}
             stroke={colors[LIMIT_COLORS[name]]}
@@ -85,8 +95,8 @@ export function TrendLegend({ events, hasSteppedLimits, mutedLabel }: TrendLegen
           />
         </LegendItem>
       )}
-      {mutedLabel !== null && (
-        <LegendItem label={mutedLabel}>
+      {hasStoppedReadings && (
+        <LegendItem label={t('trend.stopped')}>
           <Path d={LINE_SYMBOL} stroke={colors.inputBorder} strokeWidth={2} />
         </LegendItem>
       )}

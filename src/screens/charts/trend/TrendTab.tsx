@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -18,6 +19,7 @@ export function TrendTab({ motorId, days, onChangeDays }: TrendTabProps) {
   const { t } = useTranslation('charts');
   const readings = useReadings(motorId, days);
   const timeline = useTimeline(motorId, days);
+  const [modeBaselineMmS, setModeBaselineMmS] = useState<number>();
 
   function refresh() {
     readings.refresh();
@@ -72,6 +74,8 @@ export function TrendTab({ motorId, days, onChangeDays }: TrendTabProps) {
       timeline={timeline.data}
       source={{ refresh, isRefreshing: readings.isRefreshing || timeline.isRefreshing }}
       periodPicker={periodPicker}
+      modeBaselineMmS={modeBaselineMmS}
+      onSelectMode={setModeBaselineMmS}
     />
   );
 }

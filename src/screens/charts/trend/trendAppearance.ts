@@ -11,6 +11,11 @@ export const LIMIT_COLORS: Record<keyof Limits, ColorName> = {
   baseline: 'textSecondary',
 };
 
+export const BANDS = {
+  fault: { color: 'fault', opacity: 0.12 },
+  warning: { color: 'warningFill', opacity: 0.14 },
+} as const;
+
 export const LIMIT_DASHES = [4, 4];
 
 /** Paths that start at the marker's centre. Each kind has its own shape as well as its colour. */

@@ -39,7 +39,7 @@ function describeReading(
   }
   return {
     ...format.formatQuantityParts('vibration', vibRmsMmS),
-    detail: details.join(' · '),
+    details,
     color: getReadingColor(reading),
   };
 }
