@@ -58,7 +58,7 @@ async function requestLibraryStatus(name: PermissionName): Promise<LibraryStatus
   }
 }
 
-/** `limited` is iOS's provisional authorisation, under which notifications are delivered. */
+/** `limited` is a temporary authorisation on iOS, under which notifications are delivered. */
 function convertStatus(status: LibraryStatus): PermissionStatus {
   return status === 'limited' ? 'granted' : status;
 }
