@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -33,7 +33,6 @@ export function Overlay({ isVisible, position, onDismiss, onHidden, children }: 
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
       onModalHide={onHidden}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
@@ -54,6 +53,13 @@ export function Overlay({ isVisible, position, onDismiss, onHidden, children }: 
         onAccessibilityEscape={onDismiss}
         style={[styles.container, styles[position]]}
       >
+        {/* This view covers the modal's own backdrop, so it receives the taps outside. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </KeyboardAvoidingView>
     </Modal>
@@ -62,7 +68,7 @@ export function Overlay({ isVisible, position, onDismiss, onHidden, children }: 
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  container: { flex: 1, alignItems: 'center' },
   center: { justifyContent: 'center' },
   bottom: { justifyContent: 'flex-end' },
 });
