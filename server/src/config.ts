@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+/** The job worker holds one connection for LISTEN, and uses others for its jobs. */
+const MIN_POOL_SIZE = 3;
 
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -11,7 +13,7 @@ const databaseEnvironmentSchema = z.object({
 });
 
 const environmentSchema = databaseEnvironmentSchema.extend({
-  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.min(MIN_POOL_SIZE).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: httpUrlSchema,

@@ -5,7 +5,8 @@ const DEADLOCK_DETECTED = '40P01';
 
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
-const NETWORK_ERROR_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+const NETWORK_ERROR_CODE_PATTERN =
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)$/;
 /** pg reports these conditions without a code. */
 const CONNECTION_MESSAGE_PATTERN =
   /Connection terminated|is not queryable|timeout exceeded when trying to connect/;
