@@ -2,6 +2,9 @@ export const SSID_MAX_BYTES = 32;
 export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 63;
 
+// Hermes provides it, but React Native's types omit it.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
 
 /** A network as the sensor receives it. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import type { Motor, Sensor } from '../../stores/api/generatedApi';
 import { useMotor } from '../../stores/motors/hooks';
-import { LoadingState } from './LoadingState';
+import { DataPlaceholder } from '../shared/DataPlaceholder';
 import type { WizardNavigation } from './wizardRoutes';
 
 type RenderMotor = (motor: Motor) => ReactNode;
@@ -23,7 +23,7 @@ function MotorLoader(props: { motorId: string; sensorId: string; renderMotor: Re
   if (motor.isDeleted) {
     return <UnlinkedState sensorId={props.sensorId} />;
   }
-  return motor.data ? props.renderMotor(motor.data) : <LoadingState remoteData={motor} />;
+  return motor.data ? props.renderMotor(motor.data) : <DataPlaceholder sources={[motor]} />;
 }
 
 function UnlinkedState({ sensorId }: { sensorId: string }) {

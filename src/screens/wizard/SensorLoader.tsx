@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Sensor } from '../../stores/api/generatedApi';
 import { useSensor } from '../../stores/sensors/hooks';
-import { LoadingState } from './LoadingState';
+import { DataPlaceholder } from '../shared/DataPlaceholder';
 import { RemovedSensorState } from './RemovedSensorState';
 import { useWizardNavigation } from './useWizardNavigation';
 import { WizardLayout, type LayoutStep } from './WizardLayout';
@@ -22,7 +22,7 @@ export function SensorLoader({ step, sensorId, children }: SensorLoaderProps) {
   }
   return (
     <WizardLayout step={step} serial={sensorId} onClose={closeWizard}>
-      {sensor.isDeleted ? <RemovedSensorState /> : <LoadingState remoteData={sensor} />}
+      {sensor.isDeleted ? <RemovedSensorState /> : <DataPlaceholder sources={[sensor]} />}
     </WizardLayout>
   );
 }

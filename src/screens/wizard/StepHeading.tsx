@@ -9,9 +9,10 @@ interface StepHeadingProps {
   subtitle?: string;
   /** Marks an outcome: it goes above the text, and both are centred. */
   badge?: ReactNode;
+  children?: ReactNode;
 }
 
-export function StepHeading({ title, subtitle, badge }: StepHeadingProps) {
+export function StepHeading({ title, subtitle, badge, children }: StepHeadingProps) {
   const align = badge ? 'center' : 'left';
   useAnnouncement(title);
 
@@ -26,6 +27,7 @@ export function StepHeading({ title, subtitle, badge }: StepHeadingProps) {
           {subtitle}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }

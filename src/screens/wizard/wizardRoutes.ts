@@ -4,15 +4,17 @@ import type {
 } from '@react-navigation/native-stack';
 import type { WizardStep } from '../../models/wizardSteps';
 
-export interface StepParams {
+interface StepParams {
   sensorId: string;
   /** The motor of the sensor commissioned just before. A new motor starts in its location. */
   previousMotorId?: string;
+  /** Runs the WiFi step alone. */
+  isWifiChange?: boolean;
 }
 
 export type WizardParamList = {
   Scan: Pick<StepParams, 'previousMotorId'> | undefined;
-  Wifi: StepParams & { isWifiChange?: boolean };
+  Wifi: StepParams;
   Motor: StepParams;
   Mount: StepParams;
   Done: StepParams;

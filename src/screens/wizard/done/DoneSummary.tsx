@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { MotorDrawing } from '../../../components/drawings/MotorDrawing';
 import { ScrollContent } from '../../../components/ScrollContent';
 import type { Motor } from '../../../stores/api/generatedApi';
 import { selectIsServerReachable } from '../../../stores/connectivity/connectivitySlice';
@@ -10,13 +12,17 @@ import { LearningStageList } from '../../shared/LearningStageList';
 import { NotificationReminder } from '../../shared/NotificationReminder';
 import { StepHeading } from '../StepHeading';
 import { SuccessBadge } from '../SuccessBadge';
+import { useDrawingWidth } from '../useDrawingWidth';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { useWizardNavigation } from '../useWizardNavigation';
 
 export function DoneSummary({ motor }: { motor: Motor }) {
   const { t } = useTranslation('wizard');
   const { openMotorDetail, openScan } = useWizardNavigation();
+  const isShortScreen = useIsShortScreen();
+  const drawingWidth = useDrawingWidth('medium');
   const isServerReachable = useAppSelector(selectIsServerReachable);
-  // Learning starts when the server receives the mount, not when it is queued.
+  // Learning starts when the server receives the mount, so a queued mount has no stage dates yet.
   const isMountQueued = useIsPending(motor.sensorId) && !isServerReachable;
 
   return (
@@ -27,8 +33,15 @@ export function DoneSummary({ motor }: { motor: Motor }) {
           title={t(isMountQueued ? 'done.queuedTitle' : 'done.title', { motorName: motor.name })}
           subtitle={t(isMountQueued ? 'done.queuedSubtitle' : 'done.subtitle')}
         />
-        <LearningStageList motor={motor} />
-        <NotificationReminder />
+        {isShortScreen && <NotificationReminder />}
+        {isMountQueued ? (
+          <Card>
+            <MotorDrawing variant="withSensor" width={drawingWidth} />
+          </Card>
+        ) : (
+          <LearningStageList motor={motor} />
+        )}
+        {!isShortScreen && <NotificationReminder />}
       </ScrollContent>
       <ActionBar>
         <Button label={t('done.viewMotor')} onPress={() => openMotorDetail(motor.id)} />

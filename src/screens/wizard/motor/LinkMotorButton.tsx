@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import type { Motor } from '../../../stores/api/generatedApi';
+import { useConfirmDialog } from '../../shared/useConfirmDialog';
 
 interface LinkMotorButtonProps {
   motor: Motor | undefined;
@@ -13,22 +13,14 @@ interface LinkMotorButtonProps {
 /** Links the selected motor, after a prompt if that replaces its sensor. */
 export function LinkMotorButton({ motor, isLinking, onLink }: LinkMotorButtonProps) {
   const { t } = useTranslation('wizard');
-  const [prompt, setPrompt] = useState<'hidden' | 'visible' | 'confirmed'>('hidden');
+  const replaceDialog = useConfirmDialog(() => motor && onLink(motor, true));
 
   function requestLink() {
     if (motor?.sensorId) {
-      setPrompt('visible');
+      replaceDialog.open();
     } else if (motor) {
       onLink(motor, false);
     }
-  }
-
-  // Linking opens the next screen, which must wait until the dialog has closed.
-  function finishPrompt() {
-    if (motor && prompt === 'confirmed') {
-      onLink(motor, true);
-    }
-    setPrompt('hidden');
   }
 
   return (
@@ -40,14 +32,10 @@ export function LinkMotorButton({ motor, isLinking, onLink }: LinkMotorButtonPro
         onPress={requestLink}
       />
       <ConfirmDialog
-        isVisible={prompt === 'visible'}
-        icon="swap-horizontal"
+        {...replaceDialog.props}
         title={t('motor.replace.title', { motorName: motor?.name })}
         message={t('motor.replace.message', { oldSerial: motor?.sensorId })}
         confirmLabel={t('motor.replace.confirm')}
-        onConfirm={() => setPrompt('confirmed')}
-        onCancel={() => setPrompt('hidden')}
-        onHidden={finishPrompt}
       />
     </>
   );

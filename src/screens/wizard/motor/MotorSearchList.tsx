@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroupItem } from '../../../components/RowGroupItem';
@@ -12,7 +13,7 @@ import type { Motor } from '../../../stores/api/generatedApi';
 import { useMotors } from '../../../stores/motors/hooks';
 import { spacing } from '../../../theme/metrics';
 import { useFormatters } from '../../shared/useFormatters';
-import { LoadingState } from '../LoadingState';
+import { DataPlaceholder } from '../../shared/DataPlaceholder';
 import { useMotorPath } from '../useMotorPath';
 
 interface MotorSearchListProps {
@@ -29,6 +30,8 @@ export function MotorSearchList(props: MotorSearchListProps) {
   const contentPadding = useContentPadding();
   const motors = useMotors();
   const getMotorPath = useMotorPath();
+  // The keyboard leaves room for either the header or the results.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [query, setQuery] = useState('');
   const searchText = normalizeForSearch(useDeferredValue(query));
 
@@ -49,6 +52,11 @@ export function MotorSearchList(props: MotorSearchListProps) {
     onSelect(null);
   }
 
+  function selectMotor(motorId: string) {
+    Keyboard.dismiss();
+    onSelect(motorId);
+  }
+
   function getSubtitle(motor: Motor) {
     const sensorLine = motor.sensorId && t('motor.hasSensor', { serial: motor.sensorId });
     return [getMotorPath(motor), sensorLine].filter(Boolean).join('\n');
@@ -63,7 +71,7 @@ export function MotorSearchList(props: MotorSearchListProps) {
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <View style={styles.header}>
-          {header}
+          {!isKeyboardVisible && header}
           {candidates.length > 0 && (
             <SearchField value={query} onChangeText={changeQuery} placeholder={t('motor.search')} />
           )}
@@ -82,7 +90,7 @@ export function MotorSearchList(props: MotorSearchListProps) {
             }}
           />
         ) : (
-          <LoadingState remoteData={motors} />
+          <DataPlaceholder sources={[motors]} />
         )
       }
       renderItem={({ item: { motor }, index }) => (
@@ -93,7 +101,7 @@ export function MotorSearchList(props: MotorSearchListProps) {
             title={motor.name}
             subtitle={getSubtitle(motor)}
             isSelected={motor.id === selectedMotorId}
-            onPress={() => onSelect(motor.id)}
+            onPress={() => selectMotor(motor.id)}
           />
         </RowGroupItem>
       )}

@@ -18,6 +18,7 @@ import { useWizardNavigation } from '../useWizardNavigation';
 import { WizardLayout } from '../WizardLayout';
 import { LinkMotorButton } from './LinkMotorButton';
 import { MotorSearchList } from './MotorSearchList';
+import { SensorOnlineNote } from './SensorOnlineNote';
 
 interface MotorStepProps {
   sensor: Sensor;
@@ -53,12 +54,9 @@ export function MotorStep({ sensor, previousMotorId }: MotorStepProps) {
 
   const header = (
     <>
-      <StepHeading
-        title={t('motor.title')}
-        subtitle={
-          sensor.online ? t('motor.online', { ssid: sensor.wifiSsid }) : t('motor.subtitle')
-        }
-      />
+      <StepHeading title={t('motor.title')}>
+        {sensor.online && sensor.wifiSsid !== null && <SensorOnlineNote ssid={sensor.wifiSsid} />}
+      </StepHeading>
       <SegmentedControl
         options={[
           { value: 'new', label: t('motor.new') },

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
 import { useDrawingWidth } from '../useDrawingWidth';
+import { useIsShortScreen } from '../useIsShortScreen';
 
 interface CameraNoticeProps {
   access: 'notAsked' | 'refused' | 'unavailable';
@@ -18,11 +19,12 @@ interface CameraNoticeProps {
 export function CameraNotice({ access, minHeight, onRequestAccess }: CameraNoticeProps) {
   const { t } = useTranslation(['wizard', 'common']);
   const { permissions } = useServices();
+  const isShortScreen = useIsShortScreen();
   const drawingWidth = useDrawingWidth('small');
 
   return (
     <Card style={[styles.card, { minHeight }]}>
-      <SensorDrawing highlight="label" width={drawingWidth} />
+      {!isShortScreen && <SensorDrawing highlight="label" width={drawingWidth} />}
       <View>
         <Text variant="button" align="center" role="heading">
           {t(`scan.camera.${access}.title`)}

@@ -4,7 +4,7 @@ import type { ApiError } from '../../../services/http/apiError';
 import { useErrorMessage } from '../../shared/useErrorMessage';
 import { useAnnouncement } from '../useAnnouncement';
 
-export function RegistrationErrorBanner({ error }: { error: ApiError }) {
+export function RegistrationErrorBanner({ error, serial }: { error: ApiError; serial: string }) {
   const { t } = useTranslation('wizard');
   const getErrorMessage = useErrorMessage();
 
@@ -14,7 +14,10 @@ export function RegistrationErrorBanner({ error }: { error: ApiError }) {
       return { icon: 'cloud-off-outline', title, message } as const;
     }
     if (error.code === 'sensor_owned_elsewhere') {
-      const [title, message] = [t('scan.ownedElsewhere.title'), t('scan.ownedElsewhere.message')];
+      const [title, message] = [
+        t('scan.ownedElsewhere.title', { serial }),
+        t('scan.ownedElsewhere.message'),
+      ];
       return { icon: 'lock-outline', title, message } as const;
     }
     const [title, message] = [t('scan.failedTitle'), getErrorMessage(error)];

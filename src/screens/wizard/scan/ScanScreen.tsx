@@ -106,7 +106,7 @@ export function ScanScreen({ route }: WizardScreenProps<'Scan'>) {
       <ActionBar>
         {registration.status === 'failed' && (
           <View style={styles.error}>
-            <RegistrationErrorBanner error={registration.error} />
+            <RegistrationErrorBanner error={registration.error} serial={serialText} />
           </View>
         )}
         <Button

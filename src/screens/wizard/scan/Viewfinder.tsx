@@ -8,12 +8,13 @@ import { useServices } from '../../../services/ServicesContext';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { opacity, radius, sizes, spacing } from '../../../theme/metrics';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { CameraNotice } from './CameraNotice';
 import { ScanFrame } from './ScanFrame';
 import { useCameraAccess } from './useCameraAccess';
 
 const WINDOW_HEIGHT_RATIO = 0.35;
-const MIN_HEIGHT = 180;
+const SHORT_SCREEN_HEIGHT = 180;
 const FRAME_HEIGHT_RATIO = 0.66;
 
 interface ViewfinderProps {
@@ -29,7 +30,8 @@ export function Viewfinder({ notice, onScan }: ViewfinderProps) {
   const { access, isForeground, requestAccess, markUnavailable } = useCameraAccess();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const regularHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = useIsShortScreen() ? SHORT_SCREEN_HEIGHT : regularHeight;
   useAnnouncement(notice);
 
   if (access === 'checking') {
@@ -96,6 +98,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.header,
   },
   litTorch: { backgroundColor: colors.onHeader },

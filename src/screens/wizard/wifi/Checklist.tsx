@@ -6,6 +6,9 @@ import { Text } from '../../../components/Text';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsShortScreen } from '../useIsShortScreen';
+
+const COMPACT_ITEM_HEIGHT = 42;
 
 type ItemStatus = 'done' | 'active' | 'upcoming';
 
@@ -35,8 +38,13 @@ export function Checklist({ labels, activeIndex }: ChecklistProps) {
 function ChecklistItem({ label, status }: { label: string; status: ItemStatus }) {
   const { t } = useTranslation('wizard');
   const { colors } = useTheme();
+  const minHeight = useIsShortScreen() ? COMPACT_ITEM_HEIGHT : sizes.control;
   return (
-    <View accessible aria-label={t(`checklist.${status}`, { label })} style={styles.item}>
+    <View
+      accessible
+      aria-label={t(`checklist.${status}`, { label })}
+      style={[styles.item, { minHeight }]}
+    >
       {status === 'done' && <Icon name="check-circle" color="normal" />}
       {status === 'active' && <ActivityIndicator color={colors.primary} style={styles.spinner} />}
       {status === 'upcoming' && <Icon name="circle-outline" color="inputBorder" />}
@@ -56,7 +64,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.control,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -7,6 +8,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Text } from '../../../components/Text';
 import type { ReceivedNetwork } from '../../../models/facilityNetwork';
 import { getSignalLevel } from '../../../models/wifiSignal';
+import { spacing } from '../../../theme/metrics';
 import { StepHeading } from '../StepHeading';
 import { CredentialFields } from './CredentialFields';
 import { NetworkList } from './NetworkList';
@@ -76,16 +78,19 @@ export function ChooseNetworkView(props: ChooseNetworkViewProps) {
             />
           </>
         )}
-        <Banner
-          message={t('wifi.choose.bandNote')}
-          action={{
-            label: t('wifi.choose.searchAgain'),
-            variant: 'secondary',
-            icon: 'refresh',
-            isLoading: isRefreshing,
-            onPress: onRefresh,
-          }}
-        />
+        <View style={styles.footnote}>
+          <Text variant="secondary" color="textSecondary" style={styles.footnoteText}>
+            {t('wifi.choose.bandNote')}
+          </Text>
+          <Button
+            label={t('wifi.choose.searchAgain')}
+            variant="secondary"
+            size="compact"
+            icon="refresh"
+            isLoading={isRefreshing}
+            onPress={onRefresh}
+          />
+        </View>
       </ScrollContent>
       <ActionBar>
         <Button
@@ -97,3 +102,8 @@ export function ChooseNetworkView(props: ChooseNetworkViewProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  footnoteText: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -59,6 +60,7 @@ export function FailureView(props: FailureViewProps) {
   const { t } = useTranslation(['wizard', 'common']);
   const { permissions } = useServices();
   const { openScan } = useWizardNavigation();
+  const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const { kind } = failure;
   if (kind === 'sensor_removed') {
     return <RemovedSensorState />;
@@ -74,6 +76,19 @@ export function FailureView(props: FailureViewProps) {
     chooseNetwork: { label: t('wifi.chooseAnother'), onPress: onChooseNetwork },
     scanAgain: { label: t('scan.commissioned.scanAnother'), onPress: () => openScan() },
   };
+  const retry = { label: t('common:actions.retry'), onPress: onRetry };
+  const openSettings = settingsPage && {
+    label: t('common:actions.openSettings'),
+    onPress() {
+      setHasOpenedSettings(true);
+      permissions.openSettings(settingsPage);
+    },
+  };
+  // The main button is always the next thing to do: first Settings, then Retry.
+  const [primaryAction, secondaryAction, ...otherActions] = [
+    ...(hasOpenedSettings ? [retry, openSettings] : [openSettings, retry]),
+    alternative && alternatives[alternative],
+  ].filter((action) => action !== undefined);
 
   return (
     <>
@@ -89,18 +104,13 @@ export function FailureView(props: FailureViewProps) {
             { title: t(`wifi.failures.${kind}.secondAction`) },
           ]}
         />
-        {settingsPage && (
-          <Button
-            label={t('common:actions.openSettings')}
-            variant="secondary"
-            icon="cog-outline"
-            onPress={() => permissions.openSettings(settingsPage)}
-          />
-        )}
+        {otherActions.map((action) => (
+          <Button key={action.label} variant="text" {...action} />
+        ))}
       </ScrollContent>
       <ActionBar>
-        <Button label={t('common:actions.retry')} onPress={onRetry} />
-        {alternative && <Button variant="text" {...alternatives[alternative]} />}
+        <Button {...primaryAction} />
+        {secondaryAction && <Button variant="text" {...secondaryAction} />}
       </ActionBar>
     </>
   );

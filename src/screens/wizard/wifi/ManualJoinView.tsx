@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../../components/ActionBar';
@@ -9,7 +10,11 @@ import { Text } from '../../../components/Text';
 import type { WifiCredentials } from '../../../services/interfaces/wifi';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
+import { useIsNarrow } from '../../shared/useIsNarrow';
 import { StepHeading } from '../StepHeading';
+
+/** Colour separates the groups for typing; spaces would be copied with the passphrase. */
+const CHARACTER_GROUPS = /.{1,4}/g;
 
 interface ManualJoinViewProps {
   setupNetwork: WifiCredentials;
@@ -25,8 +30,14 @@ export function ManualJoinView({ setupNetwork, onConfirm, onCancel }: ManualJoin
       <ScrollContent>
         <StepHeading title={t('wifi.manual.title')} subtitle={t('wifi.manual.subtitle')} />
         <RowGroup>
-          <CredentialRow label={t('wifi.form.ssid')} value={setupNetwork.ssid} />
-          <CredentialRow label={t('wifi.form.password')} value={setupNetwork.password} />
+          <CredentialRow label={t('wifi.form.ssid')}>{setupNetwork.ssid}</CredentialRow>
+          <CredentialRow label={t('wifi.form.password')}>
+            {setupNetwork.password.match(CHARACTER_GROUPS)?.map((group, index) => (
+              <Text key={index} color={index % 2 === 0 ? 'text' : 'primary'}>
+                {group}
+              </Text>
+            ))}
+          </CredentialRow>
         </RowGroup>
         <Button
           label={t('wifi.openWifiSettings')}
@@ -45,14 +56,15 @@ export function ManualJoinView({ setupNetwork, onConfirm, onCancel }: ManualJoin
 }
 
 /** The value is selectable, so that it can be copied into the phone's settings. */
-function CredentialRow({ label, value }: { label: string; value: string }) {
+function CredentialRow({ label, children }: { label: string; children: ReactNode }) {
+  const valueVariant = useIsNarrow() ? 'button' : 'heading';
   return (
     <View style={styles.row}>
       <Text variant="secondary" color="textSecondary">
         {label}
       </Text>
-      <Text variant="heading" selectable>
-        {value}
+      <Text variant={valueVariant} selectable>
+        {children}
       </Text>
     </View>
   );

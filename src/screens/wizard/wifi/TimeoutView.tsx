@@ -9,7 +9,9 @@ import { useServices } from '../../../services/ServicesContext';
 import type { TimeoutCause } from '../../../stores/commissioning/wifiSetupState';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
+import { StepHeading } from '../StepHeading';
 import { useAnnouncement } from '../useAnnouncement';
+import { useIsShortScreen } from '../useIsShortScreen';
 import { CredentialFields } from './CredentialFields';
 import { FailureHeading } from './FailureHeading';
 import type { NetworkForm } from './useNetworkForm';
@@ -31,6 +33,7 @@ export function TimeoutView({ cause, ssid, form, onChooseNetwork }: TimeoutViewP
   const { t } = useTranslation(['wizard', 'common']);
   const { colors } = useTheme();
   const { apiUrl } = useServices();
+  const isShortScreen = useIsShortScreen();
   const causeTitle = t(`wifi.timeout.causes.${cause}.title`, { ssid });
   const isReportedBySensor = cause !== 'checking' && cause !== 'unknown';
   useAnnouncement(cause === 'checking' ? undefined : causeTitle);
@@ -38,7 +41,11 @@ export function TimeoutView({ cause, ssid, form, onChooseNetwork }: TimeoutViewP
   return (
     <>
       <ScrollContent>
-        <FailureHeading icon="wifi-alert" title={t('wifi.timeout.title')} />
+        {isShortScreen ? (
+          <StepHeading title={t('wifi.timeout.title')} />
+        ) : (
+          <FailureHeading icon="wifi-alert" title={t('wifi.timeout.title')} />
+        )}
         <Card accessible style={styles.cause}>
           {cause === 'checking' && <ActivityIndicator color={colors.primary} />}
           <View style={styles.causeTexts}>
@@ -47,9 +54,11 @@ export function TimeoutView({ cause, ssid, form, onChooseNetwork }: TimeoutViewP
                 {t('wifi.timeout.sensorReports')}
               </Text>
             )}
-            <Text variant="button">{causeTitle}</Text>
+            <Text variant="button" color={isReportedBySensor ? 'fault' : 'text'}>
+              {causeTitle}
+            </Text>
             <Text variant="secondary" color="textSecondary">
-              {t(`wifi.timeout.causes.${cause}.message`, { serverUrl: apiUrl })}
+              {t(`wifi.timeout.causes.${cause}.message`, { serverHost: new URL(apiUrl).host })}
             </Text>
           </View>
         </Card>

@@ -1,12 +1,12 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import type { FacilityNetwork } from '../../../models/facilityNetwork';
 import type { Sensor } from '../../../stores/api/generatedApi';
 import type { WifiSetupState } from '../../../stores/commissioning/wifiSetupState';
+import { useConfirmDialog } from '../../shared/useConfirmDialog';
 import { useStepAdvance } from '../useStepAdvance';
-import { useWizardNavigation } from '../useWizardNavigation';
 import { WizardLayout } from '../WizardLayout';
 import { useWifiSetup } from './useWifiSetup';
 import { WifiPhaseView } from './WifiPhaseView';
@@ -29,9 +29,13 @@ interface WifiStepProps {
 
 export function WifiStep({ step, sensor, rememberedNetwork, previousMotorId }: WifiStepProps) {
   const { t } = useTranslation('wizard');
-  const { closeWizard } = useWizardNavigation();
+  const navigation = useNavigation();
   const setup = useWifiSetup(sensor.id, rememberedNetwork);
-  const [stopPrompt, setStopPrompt] = useState<'hidden' | 'visible' | 'confirmed'>('hidden');
+  const [isStopped, setIsStopped] = useState(false);
+  const stopDialog = useConfirmDialog(() => {
+    setup.cancelSetup();
+    setIsStopped(true);
+  });
   const isInProgress = INTERRUPTIBLE_PHASES.includes(setup.state.phase);
 
   // Android's back button returns to the start of the step, like Cancel.
@@ -40,28 +44,26 @@ export function WifiStep({ step, sensor, rememberedNetwork, previousMotorId }: W
     sensor,
     currentStep: 'wifi',
     previousMotorId,
-    isPaused: step === 'wifiChange' || isInProgress || stopPrompt !== 'hidden',
+    isPaused: step === 'wifiChange' || isInProgress || isStopped || stopDialog.props.isVisible,
   });
+  // `usePreventRemove` blocks navigation until the render that follows the cancellation.
+  useEffect(() => {
+    if (isStopped) navigation.goBack();
+  }, [isStopped, navigation]);
 
   return (
     <WizardLayout
       step={step}
       serial={sensor.id}
-      onClose={isInProgress ? () => setStopPrompt('visible') : closeWizard}
+      onClose={isInProgress ? stopDialog.open : navigation.goBack}
     >
       <WifiPhaseView sensor={sensor} rememberedNetwork={rememberedNetwork} setup={setup} />
       <ConfirmDialog
-        isVisible={stopPrompt === 'visible'}
+        {...stopDialog.props}
         title={t('wifi.stop.title')}
         message={t('wifi.stop.message')}
         confirmLabel={t('wifi.stop.confirm')}
         cancelLabel={t('wifi.stop.cancel')}
-        onConfirm={() => {
-          setup.cancelSetup();
-          setStopPrompt('confirmed');
-        }}
-        onCancel={() => setStopPrompt('hidden')}
-        onHidden={stopPrompt === 'confirmed' ? closeWizard : undefined}
       />
     </WizardLayout>
   );

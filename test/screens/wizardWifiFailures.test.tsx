@@ -1,0 +1,176 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { control } from '../support/phone';
+import { fillField, pressButton } from '../support/renderApp';
+import {
+  fetchSensor,
+  findHeading,
+  openWifiStep,
+  PLANT_NETWORK,
+  restoreClock,
+  sendNetwork,
+  skipTimeoutAt,
+} from '../support/wizard';
+
+const MOTOR_STEP_TITLE = 'Which motor is it for?';
+const TIMEOUT_TITLE = 'Sensor not found on facility network; check SSID/password';
+const WAITING_LABEL = 'Waiting for the sensor to report';
+
+afterEach(restoreClock);
+
+describe('a failure to join', () => {
+  it.each([
+    ['location_services_off', 'Location is turned off'],
+    ['wifi_off', 'WiFi is turned off'],
+    ['refused', 'Joining was cancelled'],
+    ['failed', "Your phone couldn't join the sensor"],
+  ] as const)('explains the result %s', async (joinResult, expectedTitle) => {
+    const { phone } = await openWifiStep();
+    phone.wifi.setJoinResult(joinResult);
+
+    await pressButton('Join the sensor');
+
+    expect(await findHeading(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['denied', 'Location access is needed'],
+    ['blocked', 'Location access is off'],
+  ] as const)('explains a location prompt that ends as %s', async (status, expectedTitle) => {
+    const { phone } = await openWifiStep(undefined, { platform: 'android' });
+    phone.permissions.setPromptAnswer('location', status);
+
+    await pressButton('Join the sensor');
+
+    expect(await findHeading(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('opens the location settings when location services are off', async () => {
+    const { phone } = await openWifiStep();
+    phone.wifi.setJoinResult('location_services_off');
+    await pressButton('Join the sensor');
+
+    await pressButton('Open Settings');
+
+    expect(phone.permissions.getOpenedSettingsPages()).toEqual(['location']);
+  });
+
+  it('continues with Retry once a sleeping sensor is awake', async () => {
+    const { serial } = await openWifiStep('asleep');
+    await pressButton('Join the sensor');
+    await findHeading('The sensor seems to be asleep');
+
+    await control.setSensorFailure(serial, null);
+    await pressButton('Retry');
+
+    expect(await findHeading('Choose the facility WiFi')).toBeOnTheScreen();
+  });
+
+  it('names the scanned sensor when another one answers', async () => {
+    const { serial } = await openWifiStep('wrong_sensor');
+
+    await pressButton('Join the sensor');
+
+    expect(await screen.findByText(new RegExp(`answered instead of ${serial}`))).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['ios', 'Local network access may be off'],
+    ['android', "The sensor isn't answering"],
+  ] as const)('explains a silent sensor on %s', async (platform, expectedTitle) => {
+    await openWifiStep('not_answering', { platform });
+
+    await pressButton('Join the sensor');
+    await skipTimeoutAt("Checking that it's the right sensor");
+
+    expect(await findHeading(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('says that the phone has no internet', async () => {
+    const { phone } = await openWifiStep();
+    await phone.connectivity.setOnline(false);
+
+    await pressButton('Join the sensor');
+
+    expect(await findHeading('Your phone has no internet')).toBeOnTheScreen();
+  });
+
+  it('says that a colleague removed the sensor', async () => {
+    const { organisation, serial } = await openWifiStep('slow');
+    await sendNetwork(PLANT_NETWORK);
+
+    await organisation.technicianApi.delete(`/sensors/${serial}`);
+
+    await waitFor(() => expect(screen.getByText('This sensor was removed')).toBeOnTheScreen());
+  });
+});
+
+describe('the timeout', () => {
+  it.each([
+    ['wrong_password', 'Plant-IoT refused the password'],
+    ['network_not_found', "It can't find Plant-IoT"],
+    ['no_ip_address', 'Plant-IoT gave it no IP address'],
+    ['server_unreachable', 'Plant-IoT blocks the Rotorvia server'],
+    ['slow', 'The sensor gave no reason'],
+  ] as const)('adds the cause for the sensor failure %s', async (failure, expectedCause) => {
+    await openWifiStep(failure);
+
+    await sendNetwork(PLANT_NETWORK);
+    await skipTimeoutAt(WAITING_LABEL);
+
+    expect(await findHeading(TIMEOUT_TITLE)).toBeOnTheScreen();
+    expect(await screen.findByText(expectedCause)).toBeOnTheScreen();
+  });
+
+  it('is resolved by correcting the password in place', async () => {
+    await openWifiStep();
+    await sendNetwork({ ...PLANT_NETWORK, password: 'wrong-password' });
+    await skipTimeoutAt(WAITING_LABEL);
+    await screen.findByText('Plant-IoT refused the password');
+
+    await fillField('Password for Plant-IoT', PLANT_NETWORK.password);
+    await pressButton('Retry');
+
+    expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is resolved by Retry without a join when the sensor was only slow', async () => {
+    const { organisation, phone, serial } = await openWifiStep('slow');
+    await sendNetwork(PLANT_NETWORK);
+    await skipTimeoutAt(WAITING_LABEL);
+    await screen.findByText('The sensor gave no reason');
+    await control.setSensorFailure(serial, null);
+    await waitFor(async () => expect((await fetchSensor(organisation, serial)).online).toBe(true));
+    phone.wifi.setJoinResult('refused');
+
+    await pressButton('Retry');
+
+    expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('losing the internet during the countdown', () => {
+  async function loseInternet() {
+    const app = await openWifiStep('slow');
+    await sendNetwork(PLANT_NETWORK);
+    await screen.findByText('Phone is back online');
+    await app.phone.connectivity.setOnline(false);
+    await skipTimeoutAt('Getting the phone back online');
+    return app;
+  }
+
+  it('waits for internet instead of timing out', async () => {
+    await loseInternet();
+
+    expect(await screen.findByText('Waiting for internet')).toBeOnTheScreen();
+  });
+
+  it('succeeds once the phone is back online', async () => {
+    const { phone, serial } = await loseInternet();
+    await screen.findByText('Waiting for internet');
+
+    await control.setSensorFailure(serial, null);
+    await phone.connectivity.setOnline(true);
+
+    expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
+  });
+});
