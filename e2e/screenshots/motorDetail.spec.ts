@@ -1,4 +1,5 @@
 import type { MotorFixture, MotorState } from '../../dev/control/fixtureSchema';
+import { MS_PER_DAY } from '../../src/models/time';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 
@@ -101,6 +102,16 @@ test('motor detail: loading', async ({ app, page, captureScreen }) => {
   await page.route(MOTOR_DETAIL_URL, () => undefined);
   await openMotor(app, { state: 'warning' });
   await captureScreen('motor-detail-loading');
+});
+
+test('motor detail: old cache', async ({ app, page, captureScreen }) => {
+  await page.clock.install();
+  await openMotor(app, { state: 'normal' });
+  await expect(page.getByTestId('vibration-gauge')).toBeVisible();
+  await app.setOnline(false);
+  await page.clock.fastForward(MS_PER_DAY);
+  await expect(page.getByTestId('overdue-sensor-banner')).toBeVisible();
+  await captureScreen('motor-detail-old-cache');
 });
 
 test('motor detail: deleted by a colleague', async ({ app, t, captureScreen }) => {

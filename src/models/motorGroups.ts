@@ -1,24 +1,29 @@
 import type { HierarchyNode, Motor } from '../stores/api/generatedApi';
 import { findNode, indexHierarchyNodes } from './hierarchy';
+import { compareConditions, getMotorCondition, type MotorCondition } from './motorCondition';
 import { normalizeForSearch } from './textSearch';
 
-export interface SearchableMotor {
+interface SearchableMotor {
   motor: Motor;
   searchText: string;
 }
 
+export interface RankedMotor extends SearchableMotor {
+  condition: MotorCondition;
+}
+
 /** The motors that share one plant and one process. A null name is an unassigned level. */
-export interface ProcessGroup {
+export interface ProcessGroup<Item = SearchableMotor> {
   key: string;
   plantName: string | null;
   processName: string | null;
-  motors: SearchableMotor[];
+  motors: Item[];
 }
 
-export interface LocationGroup {
+export interface LocationGroup<Item = SearchableMotor> {
   key: string;
   locationName: string | null;
-  processGroups: ProcessGroup[];
+  processGroups: ProcessGroup<Item>[];
 }
 
 const DIGIT_RUNS = /\d+/g;
@@ -95,4 +100,31 @@ export function groupMotors(
   return sortByKey([...locationGroups.values()], (group) => getNodeSortKey(group.locationName)).map(
     (group) => ({ ...group, processGroups: sortProcessGroups(group.processGroups) }),
   );
+}
+
+function rankMotors(items: SearchableMotor[], nowMs: number): RankedMotor[] {
+  return items
+    .map(({ motor, searchText }) => ({
+      motor,
+      searchText,
+      condition: getMotorCondition(motor, nowMs),
+    }))
+    .sort((first, second) => compareConditions(first.condition, second.condition));
+}
+
+/**
+ * Adds each motor's condition at `nowMs`, and sorts every group worst first. The sort is stable,
+ * so motors in the same condition stay in name order.
+ */
+export function rankGroups(
+  groups: readonly LocationGroup[],
+  nowMs: number,
+): LocationGroup<RankedMotor>[] {
+  return groups.map((location) => ({
+    ...location,
+    processGroups: location.processGroups.map((group) => ({
+      ...group,
+      motors: rankMotors(group.motors, nowMs),
+    })),
+  }));
 }

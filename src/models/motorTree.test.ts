@@ -1,7 +1,7 @@
 import { buildMotor, buildMotorSensor, buildNode, NOW_MS } from '../../test/builders/motors';
 import type { Motor } from '../stores/api/generatedApi';
 import { EMPTY_MOTOR_FILTER, type MotorFilter } from './motorFilter';
-import { groupMotors } from './motorGroups';
+import { groupMotors, rankGroups } from './motorGroups';
 import { buildMotorTree, type LocationBranch } from './motorTree';
 
 const HILLTOP = buildNode('location', 'Hilltop');
@@ -11,7 +11,7 @@ const PLANT_B = buildNode('plant', 'Plant B');
 
 function buildTree(motors: Motor[], filter: Partial<MotorFilter> = {}): LocationBranch[] {
   const groups = groupMotors(motors, [HILLTOP, RIVERSIDE, PLANT_A, PLANT_B]);
-  return buildMotorTree(groups, { ...EMPTY_MOTOR_FILTER, ...filter }, NOW_MS);
+  return buildMotorTree(rankGroups(groups, NOW_MS), { ...EMPTY_MOTOR_FILTER, ...filter });
 }
 
 function getMotorNames(tree: LocationBranch[]): string[] {

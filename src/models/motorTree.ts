@@ -1,7 +1,6 @@
-import type { Motor } from '../stores/api/generatedApi';
-import { compareConditions, getMotorCondition, type MotorCondition } from './motorCondition';
+import { compareConditions, type MotorCondition } from './motorCondition';
 import { getConditionFilter, type MotorFilter } from './motorFilter';
-import type { LocationGroup, ProcessGroup } from './motorGroups';
+import type { LocationGroup, ProcessGroup, RankedMotor } from './motorGroups';
 import { normalizeForSearch } from './textSearch';
 
 export interface BranchSummary {
@@ -11,14 +10,9 @@ export interface BranchSummary {
   worstCount: number;
 }
 
-interface MotorLeaf {
-  motor: Motor;
-  condition: MotorCondition;
-}
-
 export interface ProcessBranch extends Omit<ProcessGroup, 'motors'> {
   summary: BranchSummary;
-  leaves: MotorLeaf[];
+  leaves: RankedMotor[];
 }
 
 export interface LocationBranch extends Omit<LocationGroup, 'processGroups'> {
@@ -26,17 +20,11 @@ export interface LocationBranch extends Omit<LocationGroup, 'processGroups'> {
   processBranches: ProcessBranch[];
 }
 
-function filterLeaves(group: ProcessGroup, filter: MotorFilter, nowMs: number): MotorLeaf[] {
-  const leaves: MotorLeaf[] = [];
-  for (const { motor, searchText } of group.motors) {
-    if (searchText.includes(filter.query)) {
-      const condition = getMotorCondition(motor, nowMs);
-      if (filter.condition === null || filter.condition === getConditionFilter(condition)) {
-        leaves.push({ motor, condition });
-      }
-    }
-  }
-  return leaves;
+function matchesFilter({ searchText, condition }: RankedMotor, filter: MotorFilter): boolean {
+  return (
+    searchText.includes(filter.query) &&
+    (filter.condition === null || filter.condition === getConditionFilter(condition))
+  );
 }
 
 function mergeSummaries(first: BranchSummary, second: BranchSummary): BranchSummary {
@@ -56,13 +44,10 @@ function sortWorstFirst<Branch extends { summary: BranchSummary }>(branches: Bra
 }
 
 function buildProcessBranch(
-  group: ProcessGroup,
+  group: ProcessGroup<RankedMotor>,
   filter: MotorFilter,
-  nowMs: number,
 ): ProcessBranch | null {
-  const leaves = filterLeaves(group, filter, nowMs).sort((first, second) =>
-    compareConditions(first.condition, second.condition),
-  );
+  const leaves = group.motors.filter((item) => matchesFilter(item, filter));
   const worstCondition = leaves[0]?.condition;
   if (worstCondition === undefined) {
     return null;
@@ -78,12 +63,11 @@ function buildProcessBranch(
 }
 
 function buildLocationBranch(
-  group: LocationGroup,
+  group: LocationGroup<RankedMotor>,
   filter: MotorFilter,
-  nowMs: number,
 ): LocationBranch | null {
   const processBranches = group.processGroups.flatMap(
-    (processGroup) => buildProcessBranch(processGroup, filter, nowMs) ?? [],
+    (processGroup) => buildProcessBranch(processGroup, filter) ?? [],
   );
   if (processBranches.length === 0) {
     return null;
@@ -98,12 +82,11 @@ function buildLocationBranch(
 
 /** Keeps the motors that match `filter`, with the worst condition first at every level. */
 export function buildMotorTree(
-  groups: readonly LocationGroup[],
+  groups: readonly LocationGroup<RankedMotor>[],
   filter: MotorFilter,
-  nowMs: number,
 ): LocationBranch[] {
   const normalizedFilter = { ...filter, query: normalizeForSearch(filter.query) };
   return sortWorstFirst(
-    groups.flatMap((group) => buildLocationBranch(group, normalizedFilter, nowMs) ?? []),
+    groups.flatMap((group) => buildLocationBranch(group, normalizedFilter) ?? []),
   );
 }

@@ -1,6 +1,6 @@
 import { buildMotor, buildNode, NOW_MS } from '../../test/builders/motors';
 import { EMPTY_MOTOR_FILTER } from './motorFilter';
-import { groupMotors } from './motorGroups';
+import { groupMotors, rankGroups } from './motorGroups';
 import { buildMotorTree } from './motorTree';
 import { flattenMotorTree, getOverviewKeys, type MotorTreeRow } from './motorTreeRows';
 
@@ -12,7 +12,8 @@ const MOTORS = [
   buildMotor({ name: 'Pump 2', locationId: RIVERSIDE.id, plantId: PLANT_A.id }),
   buildMotor({ name: 'Unassigned fan' }),
 ];
-const TREE = buildMotorTree(groupMotors(MOTORS, [RIVERSIDE, PLANT_A]), EMPTY_MOTOR_FILTER, NOW_MS);
+const GROUPS = rankGroups(groupMotors(MOTORS, [RIVERSIDE, PLANT_A]), NOW_MS);
+const TREE = buildMotorTree(GROUPS, EMPTY_MOTOR_FILTER);
 
 function getRowTypes(rows: MotorTreeRow[]): string {
   return rows.map((row) => row.type).join(' ');

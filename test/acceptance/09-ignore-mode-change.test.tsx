@@ -9,7 +9,7 @@ describe('Ignore on an open mode-change event', () => {
 
     await pressButton('Ignore');
 
-    await waitFor(() => expect(screen.queryByTestId('mode-change-banner')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('mode-change-banner')).not.toBeOnTheScreen());
   });
 
   it('acceptance check 9: the event is ignored', async () => {

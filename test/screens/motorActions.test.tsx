@@ -9,7 +9,7 @@ describe('repair mode', () => {
 
     await pressDialogButton('Cancel');
 
-    await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
     expect((await fetchMotor()).status).toBe('normal');
   });
 

@@ -27,8 +27,12 @@ export function CollapsiblePanel({ icon, title, summary, entries }: CollapsibleP
       <View style={styles.entries}>
         {entries.map(({ label, value }) => (
           <View key={label} accessible style={styles.entry}>
-            <Text color="textSecondary">{label}</Text>
-            <Text weight="medium">{value}</Text>
+            <Text variant="secondary" color="textSecondary" style={styles.label}>
+              {label}
+            </Text>
+            <Text weight="medium" align="right" style={styles.value}>
+              {value}
+            </Text>
           </View>
         ))}
       </View>
@@ -43,10 +47,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingLeft: spacing.lg + sizes.icon + spacing.md,
   },
-  entry: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  value: { maxWidth: '60%' },
 });

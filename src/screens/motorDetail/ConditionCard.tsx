@@ -31,9 +31,7 @@ export function ConditionCard({ motor, reading, detail, isDetailLoading }: Condi
   const limits = getVibrationLimits(detail);
   const verdict = getConditionVerdict(motor, limits, nowMs);
   const hasGauge = isComparedWithBaseline(verdict);
-  const quantity = reading.running
-    ? format.formatQuantityParts('vibration', reading.vibRmsMmS)
-    : { value: t('motors:stopped') };
+  const valueColor = verdict === 'outdated' ? 'textSecondary' : 'text';
 
   return (
     <Card style={styles.card} testID="condition-card">
@@ -42,12 +40,18 @@ export function ConditionCard({ motor, reading, detail, isDetailLoading }: Condi
           {t('vibration.label')} · {format.formatAge(reading.takenAt, nowMs)}
         </Text>
         <View style={styles.valueRow}>
-          <QuantityText
-            variant="display"
-            color={verdict === 'outdated' ? 'textSecondary' : 'text'}
-            testID="vibration-value"
-            {...quantity}
-          />
+          {reading.running ? (
+            <QuantityText
+              variant="display"
+              color={valueColor}
+              testID="vibration-value"
+              {...format.formatQuantityParts('vibration', reading.vibRmsMmS)}
+            />
+          ) : (
+            <Text variant="title" color={valueColor}>
+              {t('motors:stopped')}
+            </Text>
+          )}
           <RecentTrend motorId={motor.id} />
         </View>
       </View>

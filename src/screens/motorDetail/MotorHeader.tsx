@@ -10,21 +10,27 @@ import { getMotorCondition } from '../../models/motorCondition';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
 import { useIsPending } from '../../stores/writeQueue/hooks';
+import { useIsNarrow } from '../shared/useIsNarrow';
 import { useNow } from '../shared/useNow';
 
 export function MotorHeader({ motor }: { motor: Motor }) {
   const { t } = useTranslation(['motorDetail', 'common']);
   const navigation = useNavigation();
   const nowMs = useNow();
+  const isNarrow = useIsNarrow();
   const isPending = useIsPending(motor.id);
   const nodes = useHierarchyNodes().data;
   const path =
     nodes &&
     (getHierarchyPath(motor, indexHierarchyNodes(nodes)) || t('common:hierarchy.unassigned'));
 
+  const statusChip = <StatusChip status={getMotorCondition(motor, nowMs)} testID="motor-status" />;
+
+  // On a narrow screen the chip moves up beside the buttons, and the name gets the full width.
   const actions = (
     <>
-      {isPending && <PendingMark hasLabel color="onHeaderSecondary" />}
+      {isPending && <PendingMark hasLabel={!isNarrow} color="onHeaderSecondary" />}
+      {isNarrow && statusChip}
       <IconButton
         variant="header"
         icon="pencil-outline"
@@ -36,11 +42,7 @@ export function MotorHeader({ motor }: { motor: Motor }) {
 
   return (
     <Header onBack={navigation.goBack} actions={actions}>
-      <HeaderTitle
-        title={motor.name}
-        subtitle={path}
-        accessory={<StatusChip status={getMotorCondition(motor, nowMs)} testID="motor-status" />}
-      />
+      <HeaderTitle title={motor.name} subtitle={path} accessory={!isNarrow && statusChip} />
     </Header>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { CONDITION_APPEARANCE } from '../../components/conditionAppearance';
 import { isSensorOverdue } from '../../models/motorCondition';
-import type { Motor } from '../../stores/api/generatedApi';
+import type { Motor, MotorSensor } from '../../stores/api/generatedApi';
 import { useFormatters } from '../shared/useFormatters';
 import { useNow } from '../shared/useNow';
 
@@ -16,16 +16,20 @@ export function OverdueSensorBanner({ motor }: { motor: Motor }) {
   const { sensor, sensorId } = motor;
   if (!sensor || !sensorId || !isSensorOverdue(motor, nowMs)) return null;
 
+  function getMessage({ online, lastReportAt }: MotorSensor): string {
+    if (lastReportAt === null) return t('overdue.neverReported');
+    // An overdue sensor that is still marked online means that this phone's cache is old.
+    return t(online ? 'overdue.oldCache' : 'overdue.message', {
+      age: formatAge(lastReportAt, nowMs),
+    });
+  }
+
   return (
     <Banner
       tone="warning"
       icon={CONDITION_APPEARANCE.noRecentData.icon}
       title={t('common:status.noRecentData')}
-      message={
-        sensor.lastReportAt
-          ? t('overdue.message', { age: formatAge(sensor.lastReportAt, nowMs) })
-          : t('overdue.neverReported')
-      }
+      message={getMessage(sensor)}
       action={{
         label: t('overdue.action'),
         variant: 'secondary',

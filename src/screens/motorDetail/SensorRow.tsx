@@ -8,12 +8,14 @@ import { useSensor } from '../../stores/sensors/hooks';
 import { useNow } from '../shared/useNow';
 
 export function SensorRow({ motor, sensorId }: { motor: Motor; sensorId: string }) {
-  const { t } = useTranslation('motorDetail');
+  const { t } = useTranslation(['motorDetail', 'common']);
   const navigation = useNavigation();
   const nowMs = useNow();
   const wifiSsid = useSensor(sensorId).data?.wifiSsid;
   const isOnline = motor.sensor?.online === true && !isSensorOverdue(motor, nowMs);
-  const connection = t(isOnline ? 'sensor.online' : 'sensor.offline');
+  // A cache that says online, but is too old to tell, must claim neither state.
+  const notOnlineText = t(motor.sensor?.online ? 'common:status.noRecentData' : 'sensor.offline');
+  const connection = isOnline ? t('sensor.online') : notOnlineText;
 
   return (
     <ListRow

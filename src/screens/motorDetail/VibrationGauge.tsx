@@ -9,7 +9,7 @@ import { useFormatters } from '../shared/useFormatters';
 
 const BANDS = ['normal', 'warning', 'fault'] as const;
 const BAND_COLORS = {
-  normal: { active: 'normal', inactive: 'track' },
+  normal: { active: 'track', inactive: 'track' },
   warning: { active: 'warningFill', inactive: 'warningContainer' },
   fault: { active: 'fault', inactive: 'faultContainer' },
 } as const;

@@ -19,7 +19,6 @@ const TILE_ORDER: readonly ConditionFilter[] = [
   'repair',
   'noSensor',
 ];
-const HIDDEN_AT_ZERO: readonly ConditionFilter[] = ['noRecentData', 'noSensor'];
 const TILE_GAP = 6;
 
 interface ConditionFilterBarProps {
@@ -37,10 +36,8 @@ export function ConditionFilterBar({
 }: ConditionFilterBarProps) {
   const { t } = useTranslation('motors');
   const styles = useStyles();
-  const conditions = TILE_ORDER.filter(
-    (condition) =>
-      !HIDDEN_AT_ZERO.includes(condition) || counts?.[condition] || condition === selectedCondition,
-  );
+  const hasNoSensorTile = Boolean(counts?.noSensor) || selectedCondition === 'noSensor';
+  const conditions = TILE_ORDER.filter((condition) => condition !== 'noSensor' || hasNoSensorTile);
 
   return (
     <ScrollView

@@ -63,7 +63,7 @@ export function LocationHeader({
         size={ICON_SIZE}
         color="primary"
       />
-      <View style={styles.summary}>
+      <View style={[styles.summary, isCollapsed && styles.wrappingSummary]}>
         <Text variant="button" style={styles.title}>
           {title}
         </Text>
@@ -99,7 +99,7 @@ export function ProcessHeader({ branch, isCollapsed, onToggle }: GroupHeaderProp
         onPress={() => onToggle(branch.key)}
         style={({ pressed }) => [styles.header, styles.process, pressed && styles.pressedProcess]}
       >
-        <View style={styles.summary}>
+        <View style={[styles.summary, isCollapsed && styles.wrappingSummary]}>
           <Text variant="label" color={isCollapsed ? 'text' : 'textSecondary'} style={styles.title}>
             {title}
           </Text>
@@ -134,10 +134,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  title: { flexGrow: 1, flexBasis: '50%' },
+  // The chip moves under a title that needs the whole line.
+  wrappingSummary: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

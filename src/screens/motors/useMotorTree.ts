@@ -5,7 +5,7 @@ import {
   isFilterActive,
   type MotorFilter,
 } from '../../models/motorFilter';
-import { groupMotors } from '../../models/motorGroups';
+import { groupMotors, rankGroups } from '../../models/motorGroups';
 import { buildMotorTree } from '../../models/motorTree';
 import { flattenMotorTree, getOverviewKeys } from '../../models/motorTreeRows';
 import type { HierarchyNode, Motor } from '../../stores/api/generatedApi';
@@ -35,9 +35,10 @@ export function useMotorTree(motors: readonly Motor[], nodes: readonly Hierarchy
 
   const groups = useMemo(() => groupMotors(motors, nodes), [motors, nodes]);
   const counts = useMemo(() => countConditions(motors, nowMs), [motors, nowMs]);
+  const rankedGroups = useMemo(() => rankGroups(groups, nowMs), [groups, nowMs]);
   const tree = useMemo(
-    () => buildMotorTree(groups, appliedFilter, nowMs),
-    [groups, appliedFilter, nowMs],
+    () => buildMotorTree(rankedGroups, appliedFilter),
+    [rankedGroups, appliedFilter],
   );
   const rows = useMemo(() => flattenMotorTree(tree, collapsedKeys), [tree, collapsedKeys]);
   const isAllCollapsed = rows.length > 0 && rows.every((row) => row.type !== 'motor');
