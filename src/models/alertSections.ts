@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
-export interface AlertSection<Item> {
+interface AlertSection<Item> {
   key: string;
   dayStartMs: number;
   data: Item[];

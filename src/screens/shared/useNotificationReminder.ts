@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { PermissionStatus } from '../../services/interfaces/permissions';
 
-export interface NotificationReminderControls {
+interface NotificationReminderControls {
   /** Undefined until the first check has finished. */
   permission: PermissionStatus | undefined;
   /** True if the permission is missing or every toggle is off. */
