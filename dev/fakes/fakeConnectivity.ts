@@ -7,12 +7,15 @@ export interface FakeConnectivity extends ConnectivityService {
   setOnline(isOnline: boolean): Promise<void>;
   /** The same without telling the app, like WiFi that is up while the server is unreachable. */
   setServerReachable(isReachable: boolean): Promise<void>;
+  /** Tells the app of a change in the host's own connection. */
+  emitChange(isConnected: boolean): void;
 }
 
 export function createFakeConnectivity(control: ControlClient, phoneId: string): FakeConnectivity {
   const listeners = createListenerSet<boolean>();
   return {
     subscribe: listeners.subscribe,
+    emitChange: listeners.emit,
     async setOnline(isOnline) {
       await control.setPhoneOnline(phoneId, isOnline);
       listeners.emit(isOnline);

@@ -14,6 +14,8 @@ const services = createFakeServices({
   ...window.phoneOptions,
 });
 window.fakeServices = services;
+window.addEventListener('online', () => services.connectivity.emitChange(true));
+window.addEventListener('offline', () => services.connectivity.emitChange(false));
 
 function Phone() {
   return (

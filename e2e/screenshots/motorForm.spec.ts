@@ -93,3 +93,14 @@ test('saved offline', async ({ app, page, t, captureScreen }) => {
   await expect(page.getByTestId('dialog')).toBeVisible();
   await captureScreen('motor-form-saved-reminder');
 });
+
+test('deleted by a colleague', async ({ app, t, captureScreen }) => {
+  const organisation = await app.openSignedIn(FIXTURE);
+  await openMotorEditor(app, t, 'Tower fan 1');
+  await organisation.technicianApi.delete(`/motors/${organisation.getMotorId('Tower fan 1')}`);
+  // Reconnecting refreshes the screen.
+  await app.setOnline(false);
+  await app.setOnline(true);
+  await expect(app.getText(t('motorForm:deleted.message'))).toBeVisible();
+  await captureScreen('motor-form-deleted');
+});

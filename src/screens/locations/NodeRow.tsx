@@ -30,6 +30,7 @@ export function NodeRow({ row, onEdit, onAddChild }: NodeRowProps) {
   const isRoot = depth === 0;
   const childKind = CHILD_KINDS[node.kind];
   const countText = motorCount === 0 ? t('noMotors') : t('motorCount', { count: motorCount });
+  const summary = `${t(`common:hierarchy.${node.kind}`)} · ${countText}`;
 
   return (
     <RowGroupItem
@@ -39,6 +40,9 @@ export function NodeRow({ row, onEdit, onAddChild }: NodeRowProps) {
     >
       <Pressable
         role="button"
+        aria-label={[node.name, summary, isPending && t('common:pending')]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onEdit(row)}
         style={({ pressed }) => [
           styles.row,
@@ -52,7 +56,7 @@ export function NodeRow({ row, onEdit, onAddChild }: NodeRowProps) {
             {node.name}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {`${t(`common:hierarchy.${node.kind}`)} · ${countText}`}
+            {summary}
           </Text>
           {isPending && <PendingMark hasLabel />}
         </View>

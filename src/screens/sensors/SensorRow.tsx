@@ -12,6 +12,7 @@ import { getResumeStep, getWifiState, type SensorListItem } from '../../models/s
 import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
+import { useFormatters } from '../shared/useFormatters';
 import { useIsNarrow } from '../shared/useIsNarrow';
 import { useNow } from '../shared/useNow';
 import { WifiStateChip } from '../shared/WifiStateChip';
@@ -21,13 +22,36 @@ type SensorRowProps = Omit<SensorListItem, 'searchText'>;
 /** Opens the sensor's page. An unfinished sensor resumes the wizard, and has a second button. */
 export const SensorRow = memo(function SensorRow(props: SensorRowProps) {
   const { sensor, motorName, hierarchyPath } = props;
-  const { t } = useTranslation('sensors');
+  const { t } = useTranslation(['sensors', 'common']);
+  const { formatPercent } = useFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const isPending = useIsPending(sensor.id);
   const wifiState = getWifiState(sensor, useNow());
   const resumeStep = getResumeStep(sensor);
+  const motorText = motorName ?? t('noMotor');
+  const { batteryPct, batteryLow } = sensor;
+
+  const accessibilityLabel = [
+    sensor.id,
+    motorText,
+    hierarchyPath,
+    t(`wifi.${wifiState}`),
+    batteryPct !== null &&
+      t(`common:battery.${batteryLow ? 'low' : 'level'}`, { percent: formatPercent(batteryPct) }),
+    resumeStep !== null && t(`nextStep.${resumeStep}`),
+    isPending && t('common:pending'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  const status = (
+    <View style={isNarrow ? styles.line : styles.statusColumn}>
+      <WifiStateChip state={wifiState} />
+      <BatteryLevel percent={batteryPct} isLow={batteryLow} />
+    </View>
+  );
 
   const openDetail = () => navigation.navigate('SensorDetail', { sensorId: sensor.id });
   const resumeWizard = () => navigation.navigate('Wizard', { sensorId: sensor.id });
@@ -36,29 +60,28 @@ export const SensorRow = memo(function SensorRow(props: SensorRowProps) {
     <View style={styles.container}>
       <Pressable
         role="button"
+        aria-label={accessibilityLabel}
         testID="sensor-row"
         onPress={resumeStep === null ? openDetail : resumeWizard}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
-        <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
-          <View style={!isNarrow && styles.flexible}>
+        <View style={styles.summary}>
+          <View style={styles.names}>
             <Text variant="rowTitle">{sensor.id}</Text>
             <Text variant="secondary" color={motorName === null ? 'textSecondary' : 'text'}>
-              {motorName ?? t('noMotor')}
+              {motorText}
             </Text>
           </View>
-          <View style={isNarrow ? styles.line : styles.statusColumn}>
-            <WifiStateChip state={wifiState} />
-            <BatteryLevel percent={sensor.batteryPct} isLow={sensor.batteryLow} />
-          </View>
+          {!isNarrow && status}
         </View>
         {hierarchyPath !== '' && (
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {hierarchyPath}
           </Text>
         )}
+        {isNarrow && status}
         {resumeStep !== null && (
-          <View style={[styles.line, styles.nextStep]}>
+          <View style={styles.line}>
             {resumeStep === 'mount' && <StatusChip status="notMounted" />}
             <Text variant="label" weight="semiBold" color="primary">
               {t(`nextStep.${resumeStep}`)}
@@ -90,11 +113,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: sizes.touchTarget },
   pressed: { backgroundColor: colors.pressed },
   summary: { flexDirection: 'row', gap: spacing.sm },
-  narrowSummary: { flexDirection: 'column', gap: spacing.xs },
-  flexible: { flex: 1 },
+  names: { flex: 1 },
   statusColumn: { alignItems: 'flex-end' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  nextStep: { marginTop: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
   // Laid over the row, so that a tap on the chevron reaches it.
   trailing: {
     position: 'absolute',
