@@ -114,6 +114,16 @@ test('charts: landscape', async ({ charts, page, captureScreen }) => {
   }
 });
 
+test('charts: deleted by a colleague', async ({ charts, app, t, captureScreen }) => {
+  const organisation = await charts.open({ name: 'Make-up pump' });
+  await charts.waitForPlot();
+  await app.setOnline(false);
+  await organisation.technicianApi.delete(`/motors/${organisation.getMotorId('Make-up pump')}`);
+  await app.setOnline(true);
+  await expect(app.getText(t('charts:motorDeleted.message'))).toBeVisible();
+  await captureScreen('charts-motor-deleted');
+});
+
 test('charts: loading', async ({ charts, page, captureScreen }) => {
   await page.route(CHART_DATA_URL, () => undefined);
   await charts.open();

@@ -30,6 +30,11 @@ export function ChartCanvas({ model, frame, plot, size }: ChartCanvasProps) {
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
+      {model.renderBackground && (
+        <Svg {...size} style={StyleSheet.absoluteFill}>
+          {model.renderBackground(plot)}
+        </Svg>
+      )}
       <YAxisGrid
         min={frame.yRange.min}
         max={frame.yRange.max}
@@ -39,7 +44,7 @@ export function ChartCanvas({ model, frame, plot, size }: ChartCanvasProps) {
         fontSize={plot.fontSize}
         formatTick={model.yAxis.formatTick}
       />
-      <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
+      <Svg {...size} style={StyleSheet.absoluteFill}>
         <Defs>
           <ClipPath id={clipId}>
             <Rect
@@ -50,7 +55,6 @@ export function ChartCanvas({ model, frame, plot, size }: ChartCanvasProps) {
             />
           </ClipPath>
         </Defs>
-        {model.renderBackground?.(plot)}
         <XAxis axis={model.xAxis} plot={plot} />
         {cursorPoint && (
           <Line

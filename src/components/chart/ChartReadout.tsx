@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { QuantityText } from '../QuantityText';
 import { Text } from '../Text';
 import type { Readout } from './chartModel';
@@ -13,11 +13,16 @@ interface ChartReadoutProps {
 
 export const NO_VALUE = '–';
 
+/** Fixed, so that the layout does not change with the length of the value. */
+const MIN_WIDTH = 104;
+/** On a narrower screen a value such as 0.0192 mm/s fits beside the buttons only in smaller type. */
+const MIN_SCREEN_WIDTH_FOR_HEADING = 360;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The value under the cursor. A screen reader moves the cursor by adjusting it. */
 export function ChartReadout({ caption, readout, onStep }: ChartReadoutProps) {
   const { t } = useTranslation('charts');
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View
       accessible
@@ -33,7 +38,7 @@ export function ChartReadout({ caption, readout, onStep }: ChartReadoutProps) {
       onAccessibilityAction={(event) =>
         onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
       }
-      style={styles.readout}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH * fontScale }}
     >
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {caption}
@@ -42,10 +47,9 @@ export function ChartReadout({ caption, readout, onStep }: ChartReadoutProps) {
         value={readout?.value ?? NO_VALUE}
         unit={readout?.unit}
         color={readout?.color}
+        variant={width / fontScale < MIN_SCREEN_WIDTH_FOR_HEADING ? 'rowTitle' : 'heading'}
         testID="chart-value"
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ readout: { flexShrink: 1 } });

@@ -87,13 +87,15 @@ export function ChartToolbar({ model, frame, actions, isColumn }: ChartToolbarPr
 }
 
 const styles = StyleSheet.create({
-  toolbar: { marginHorizontal: spacing.md },
+  toolbar: { gap: spacing.xxs, marginHorizontal: spacing.md },
   column: { width: ZOOM_BUTTONS_WIDTH, marginRight: spacing.xs },
+  // With large text the buttons move above the value, which stays next to its detail.
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
   },
   columnDetail: { flex: 1 },
 });

@@ -47,7 +47,7 @@ export interface ChartModel {
   getReadout(index: number): Readout;
   /** Spoken by screen readers in place of the drawing. */
   summary: string;
-  /** SVG elements under and over the trace. */
+  /** SVG elements under the grid, and over the trace. */
   renderBackground?(plot: Plot): ReactNode;
   renderForeground?(plot: Plot): ReactNode;
 }

@@ -54,10 +54,11 @@ export function ChartPage({ model, source, controls, legend, children, ref }: Ch
         model={model}
         canvasHeight={canvasHeight}
         isWide={isLandscape}
-        legend={legend}
+        legend={!isLandscape && legend}
         onHoldStart={confirmHold}
       />
       {isLandscape && controls}
+      {isLandscape && legend}
       {children}
       <Text variant="secondary" color="textSecondary" align="center">
         {t('hint')}

@@ -10,6 +10,8 @@ interface CaptureCaptionProps {
   isFlat: boolean;
 }
 
+const UNBREAKABLE_SEPARATOR = '\u00A0·\u00A0';
+
 /** When and how the capture was taken, and a caution if it holds no vibration. */
 export function CaptureCaption({ takenAt, facts, isFlat }: CaptureCaptionProps) {
   const { t } = useTranslation('charts');
@@ -18,7 +20,7 @@ export function CaptureCaption({ takenAt, facts, isFlat }: CaptureCaptionProps) 
   return (
     <>
       <Text variant="secondary" color="textSecondary">
-        {[t('capture.takenAt', { time }), ...facts].join(' · ')}
+        {`${t('capture.takenAt', { time })} · ${facts.join(UNBREAKABLE_SEPARATOR)}`}
       </Text>
       {isFlat && <Banner message={t('capture.flat')} />}
     </>

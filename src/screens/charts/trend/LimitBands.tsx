@@ -3,7 +3,7 @@ import type { Plot } from '../../../components/chart/chartModel';
 import { clipRanges } from '../../../models/chart/series';
 import type { LimitSpan, Limits } from '../../../models/chart/trend';
 import { useTheme } from '../../../theme/useTheme';
-import { BANDS, LIMIT_COLORS, LIMIT_DASHES, LIMIT_NAMES } from './trendAppearance';
+import { BAND_OPACITY, LIMIT_COLORS, LIMIT_DASHES, LIMIT_NAMES } from './trendAppearance';
 
 interface LimitBandsProps {
   plot: Plot;
@@ -31,16 +31,8 @@ export function LimitBands({ plot, spans }: LimitBandsProps) {
 
   return (
     <>
-      <Path
-        d={faultBand.join('')}
-        fill={colors[BANDS.fault.color]}
-        fillOpacity={BANDS.fault.opacity}
-      />
-      <Path
-        d={warningBand.join('')}
-        fill={colors[BANDS.warning.color]}
-        fillOpacity={BANDS.warning.opacity}
-      />
+      <Path d={faultBand.join('')} fill={colors.faultContainer} fillOpacity={BAND_OPACITY} />
+      <Path d={warningBand.join('')} fill={colors.warningContainer} fillOpacity={BAND_OPACITY} />
       {LIMIT_NAMES.map((name) => (
         <Path
           key={name}

@@ -9,7 +9,7 @@ import { useTheme } from '../../../theme/useTheme';
 import {
   ALERT_KINDS,
   ALERT_MARKERS,
-  BANDS,
+  BAND_OPACITY,
   LIMIT_COLORS,
   LIMIT_DASHES,
   LIMIT_NAMES,
@@ -63,8 +63,8 @@ export function TrendLegend({ events, hasSteppedLimits, hasStoppedReadings }: Tr
               y={0}
               width={12}
               height={CENTER}
-              fill={colors[BANDS[name].color]}
-              fillOpacity={BANDS[name].opacity}
+              fill={colors[`${name}Container`]}
+              fillOpacity={BAND_OPACITY}
             />
           )}
           <Path

@@ -11,10 +11,7 @@ export const LIMIT_COLORS: Record<keyof Limits, ColorName> = {
   baseline: 'textSecondary',
 };
 
-export const BANDS = {
-  fault: { color: 'fault', opacity: 0.12 },
-  warning: { color: 'warningFill', opacity: 0.14 },
-} as const;
+export const BAND_OPACITY = 0.8;
 
 export const LIMIT_DASHES = [4, 4];
 
