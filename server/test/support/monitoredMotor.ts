@@ -46,6 +46,7 @@ export async function createLearningMotor(server: TestServer, options: MotorOpti
   return {
     id: motorId,
     serial,
+    sensorKey,
     member,
     sendReport,
     sendHourlyReadings,

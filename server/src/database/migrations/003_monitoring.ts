@@ -10,6 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     -- Every report rewrites these columns. Leaving them unindexed keeps the updates heap-only.
     alter table motors
+      add column state_version integer not null default 0,
       add column stage_reading_count integer not null default 0 check (stage_reading_count >= 0),
       add column learning_started_at timestamptz,
       add column modes jsonb not null default '[]',

@@ -46,6 +46,6 @@ export async function applyTransition(
   transition: Transition,
   now: Date,
 ): Promise<void> {
-  await buildStateUpdate(db, motor.id, transition.state, now).execute();
+  await buildStateUpdate(db, motor, transition.state, now).execute();
   await recordEvents(db, motor, transition.events, now);
 }

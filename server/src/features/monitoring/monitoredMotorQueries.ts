@@ -12,12 +12,13 @@ export interface MonitoredMotor {
   orgId: string;
   name: string;
   state: MonitoringState;
+  /** Incremented by every write of `state`. */
+  stateVersion: number;
 }
 
 const MOTOR_COLUMNS = [
-  'id',
-  'orgId',
   'name',
+  'stateVersion',
   'learningStage',
   'stageStartedAt',
   'stageEtaAt',
@@ -37,21 +38,39 @@ const MOTOR_COLUMNS = [
   'latestReadingAt',
 ] as const;
 
-type MotorRow = Pick<Selectable<Motors>, (typeof MOTOR_COLUMNS)[number]>;
+type MotorRow = Pick<Selectable<Motors>, 'id' | 'orgId' | (typeof MOTOR_COLUMNS)[number]>;
 
 const storedModesSchema = z.array(
   z.object({ rpm: z.number(), loadPct: z.number(), baselineMmS: z.number(), generation: z.int() }),
 );
 const storedBandsSchema = z.array(z.enum(HEALTH_BANDS));
 
-function toMonitoredMotor({ id, orgId, name, ...columns }: MotorRow): MonitoredMotor {
+function toMonitoredMotor({ id, orgId, name, stateVersion, ...columns }: MotorRow): MonitoredMotor {
   const modes = storedModesSchema.parse(columns.modes);
   const recentBands = storedBandsSchema.parse(columns.recentBands);
-  return { id, orgId, name, state: { ...columns, modes, recentBands } };
+  return { id, orgId, name, stateVersion, state: { ...columns, modes, recentBands } };
+}
+
+function selectMotors(db: Database) {
+  return db.selectFrom('motors').select(['motors.id', 'motors.orgId', ...MOTOR_COLUMNS]);
 }
 
 function selectMotor(db: Database, id: string) {
-  return db.selectFrom('motors').select(MOTOR_COLUMNS).where('id', '=', id);
+  return selectMotors(db).where('id', '=', id);
+}
+
+/** Finds the mounted sensor whose confirmed key is `keyHash`, and its motor. Takes no lock. */
+export async function findMountedSensor(db: Database, keyHash: string) {
+  const row = await selectMotors(db)
+    .innerJoin('sensors', 'sensors.motorId', 'motors.id')
+    .select(['sensors.id as serial', 'sensors.mountedAt'])
+    .where('sensors.keyHash', '=', keyHash)
+    .executeTakeFirst();
+  if (!row?.mountedAt) {
+    return undefined;
+  }
+  const { serial, mountedAt, ...motorRow } = row;
+  return { orgId: row.orgId, id: serial, mount: { mountedAt, motor: toMonitoredMotor(motorRow) } };
 }
 
 export async function getMonitoredMotor(db: Database, orgId: string, id: string) {
@@ -90,15 +109,23 @@ export async function lockSensorWithMotor(db: Database, { orgId, id }: SensorRef
   );
 }
 
-export function buildStateUpdate(db: Database, id: string, state: MonitoringState, now: Date) {
+/** Matches no row if the motor's state has been written since `motor` was read. */
+export function buildStateUpdate(
+  db: Database,
+  motor: MonitoredMotor,
+  state: MonitoringState,
+  now: Date,
+) {
   return db
     .updateTable('motors')
     .set({
       ...state,
+      stateVersion: motor.stateVersion + 1,
       modes: JSON.stringify(state.modes),
       status: getMotorStatus(state),
       statusAfterRepair: state.repairStartedAt && getStatusOutsideRepair(state),
       updatedAt: now,
     })
-    .where('id', '=', id);
+    .where('id', '=', motor.id)
+    .where('stateVersion', '=', motor.stateVersion);
 }

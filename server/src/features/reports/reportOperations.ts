@@ -1,21 +1,8 @@
-import { runInTransaction } from '../../database/database.js';
 import { defineBearerAuthentication, defineOperation } from '../../http/operation.js';
 import { hashSecret } from '../../secrets.js';
-import { ingestReport, type ReportingSensor } from './ingestReport.js';
+import { ingestReport } from './ingestReport.js';
+import { findReportingSensor } from './reportQueries.js';
 import { MAX_REPORT_BYTES, sensorReportResultSchema, sensorReportSchema } from './reportSchemas.js';
-
-const sensorAuthentication = defineBearerAuthentication<ReportingSensor>(
-  'sensorKey',
-  async (key, { db }) => {
-    const presentedKeyHash = hashSecret(key);
-    const sensor = await db
-      .selectFrom('sensors')
-      .select(['orgId', 'id'])
-      .where((eb) => eb.or({ keyHash: presentedKeyHash, pendingKeyHash: presentedKeyHash }))
-      .executeTakeFirst();
-    return sensor && { ...sensor, presentedKeyHash };
-  },
-);
 
 export const reportOperations = [
   defineOperation({
@@ -23,12 +10,14 @@ export const reportOperations = [
     method: 'post',
     path: '/sensor-reports',
     summary: "Store and evaluate a sensor's measurements",
-    authentication: sensorAuthentication,
+    authentication: defineBearerAuthentication('sensorKey', (key, { db }) =>
+      findReportingSensor(db, hashSecret(key)),
+    ),
     body: sensorReportSchema,
     bodyLimitBytes: MAX_REPORT_BYTES,
     response: sensorReportResultSchema,
     errors: ['sensor_owned_elsewhere'],
-    handle: ({ principal: sensor, body, services: { db, clock } }) =>
-      runInTransaction(db, (transaction) => ingestReport(transaction, sensor, body, clock.now())),
+    handle: ({ principal: sensor, body: report, services: { db, clock } }) =>
+      ingestReport(db, { sensor, report, now: clock.now() }),
   }),
 ];
