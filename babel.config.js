@@ -1,7 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    ['transform-define', { 'process.env.ROTORVIA_API_URL': process.env.ROTORVIA_API_URL }],
-    'react-native-worklets/plugin',
-  ],
+  plugins: ['react-native-worklets/plugin'],
+  overrides: [{ test: './index.js', presets: ['./scripts/apiUrlPreset.js'] }],
 };

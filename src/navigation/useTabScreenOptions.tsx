@@ -9,7 +9,8 @@ import { fontFamilies } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import type { TabParamList } from './types';
 
-const TAB_BAR_HEIGHT = 58;
+/** Leaves room for the label at `MAX_LABEL_FONT_SCALE`. */
+const TAB_BAR_HEIGHT = 62;
 const MAX_BADGE_COUNT = 99;
 /** Larger labels would not fit four to a row. */
 const MAX_LABEL_FONT_SCALE = 1.15;

@@ -1,4 +1,5 @@
-import { isAnyOf, type TypedStartListening, type UnknownAction } from '@reduxjs/toolkit';
+import { isAnyOf, type TypedStartListening } from '@reduxjs/toolkit';
+import { FAST_POLL_INTERVAL_MS } from '../config/network';
 import { getRetryDelayMs } from '../models/retryDelay';
 import { refreshServerData } from './api/api';
 import {
@@ -13,22 +14,30 @@ import { selectNextWrite } from './writeQueue/selectors';
 import { sendWrite } from './writeQueue/sendWrite';
 import { writeQueued } from './writeQueue/writeQueueSlice';
 
-function isReconnection(action: UnknownAction): boolean {
-  return syncRequested.match(action) || (serverReachabilityChanged.match(action) && action.payload);
-}
-
-function isSendTrigger(action: UnknownAction): boolean {
-  return (
-    isReconnection(action) ||
-    isAnyOf(writeQueued, signedIn, setupNetworkLeft, foregroundChanged)(action)
-  );
-}
+const isSendTrigger = isAnyOf(
+  syncRequested,
+  writeQueued,
+  signedIn,
+  setupNetworkLeft,
+  foregroundChanged,
+);
 
 export function startSyncListeners(
   startListening: TypedStartListening<RootState, AppDispatch, ThunkExtra>,
 ): void {
+  // One route that keeps failing flips the reachability on every sync, so the rate is limited.
   startListening({
-    predicate: isReconnection,
+    predicate: (action) => serverReachabilityChanged.match(action) && action.payload,
+    effect: async (_action, { dispatch, delay, subscribe, unsubscribe }) => {
+      unsubscribe();
+      dispatch(syncRequested());
+      await delay(FAST_POLL_INTERVAL_MS);
+      subscribe();
+    },
+  });
+
+  startListening({
+    actionCreator: syncRequested,
     effect: (_action, { dispatch }) => {
       dispatch(refreshServerData());
     },

@@ -1,6 +1,8 @@
-import { selectMotors } from '../../src/stores/motors/selectors';
+import { api } from '../../src/stores/api/api';
+import { selectMotorDetail, selectMotors } from '../../src/stores/motors/selectors';
 import { selectPendingWrites } from '../../src/stores/writeQueue/selectors';
 import { submitMotorCreation } from '../builders/writes';
+import { control } from '../support/phone';
 import { waitForStoredText } from '../support/renderApp';
 import { startStoreBehindProxy, startSyncingStore } from '../support/syncingStore';
 
@@ -54,6 +56,31 @@ describe('cache', () => {
     const restartedApp = await startSyncingStore(phone);
 
     expect(selectPendingWrites(restartedApp.getState())).toMatchObject([{ subject: 'Pump' }]);
+  });
+
+  it("hides a two-speed motor's cached limits once the list has a newer reading", async () => {
+    const fixture = { motors: [{ name: 'Fan', state: 'two_speed' as const }] };
+    const { organisation, app } = await startStoreBehindProxy(fixture);
+    const id = organisation.getMotorId('Fan');
+    await app.dispatch(api.endpoints.getMotor.initiate({ id }));
+    await control.sendReport(id);
+
+    await app.fetchMotors();
+
+    expect(selectMotorDetail(app.getState(), id)).toMatchObject({ thresholds: null });
+  });
+
+  it('does not refetch in a loop while one route keeps failing', async () => {
+    const { proxy, app } = await startStoreBehindProxy();
+    proxy.setFaultChooser(({ route }) => (route === 'GET /motors' ? 'drop_request' : undefined));
+    await app.dispatch(api.endpoints.getCurrentUser.initiate());
+
+    for (let attempt = 0; attempt < 5; attempt += 1) {
+      await app.fetchMotors();
+      await app.dispatch(api.endpoints.listSensors.initiate(undefined, { forceRefetch: true }));
+    }
+
+    expect(proxy.getRequests('GET /me').length).toBeLessThan(5);
   });
 
   it('revalidates an unchanged list without downloading it', async () => {

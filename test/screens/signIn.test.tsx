@@ -85,6 +85,17 @@ describe('Sign-in', () => {
 
     expect(await screen.findByRole('button', { name: 'Se connecter' })).toBeVisible();
   });
+
+  it("keeps the phone's language for a user who has not chosen one", async () => {
+    const { user } = await control.createOrganisation();
+    renderApp(createPhone({ languageTags: ['es-MX'] }));
+
+    await fillField('Correo electrónico', user.email);
+    await fillField('Contraseña', user.password);
+    await pressButton('Iniciar sesión');
+
+    expect(await screen.findByRole('heading', { name: 'Motores' })).toBeVisible();
+  });
 });
 
 describe('expired sign-in', () => {

@@ -10,7 +10,9 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { resolveLanguage } from '../../localization/languages';
 import type { AuthScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../stores/hooks';
 import { selectSessionAccount, selectSessionStatus } from '../../stores/session/sessionSlice';
 import { signIn, type SignInFailure } from '../../stores/session/sessionThunks';
@@ -28,6 +30,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
+  const services = useServices();
   const isExpired = useAppSelector(selectSessionStatus) === 'expired';
   const lastAccount = useAppSelector(selectSessionAccount);
   const [failure, setFailure] = useState<SignInFailure | null>(null);
@@ -40,7 +43,9 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       password: string().required(t('password.required')),
     }),
     async onSubmit({ email, password }) {
-      setFailure(await dispatch(signIn({ email: email.trim(), password })));
+      // The server keeps the phone's language for a user who has not chosen one.
+      const language = resolveLanguage(services.getLanguageTags());
+      setFailure(await dispatch(signIn({ email: email.trim(), password, language })));
     },
   });
   const errors = form.submitCount > 0 ? form.errors : {};

@@ -521,6 +521,8 @@ export type LoginResult = {
 export type Credentials = {
   email: string;
   password: string;
+  /** The phone's language. It is saved if the user has none yet. */
+  language?: Language;
 };
 export type TokenPair = {
   accessToken: string;

@@ -33,6 +33,10 @@ export const selectMotorDetail = createSelector(
     // The model in a cached detail is void once the motor has another sensor or mount.
     if (!motor || !detail || motor.sensor?.mountedAt !== detail.sensor?.mountedAt) return undefined;
     const openModeChangeEvent = motor.hasOpenModeChange ? detail.openModeChangeEvent : null;
-    return { ...detail, ...motor, openModeChangeEvent };
+    // The limits are those of the mode of the detail's reading, and a newer one may be in another.
+    const hasStaleLimits =
+      detail.modes.length > 1 && motor.latestReading?.takenAt !== detail.latestReading?.takenAt;
+    const limits = hasStaleLimits ? { baselineMmS: null, thresholds: null } : {};
+    return { ...detail, ...motor, ...limits, openModeChangeEvent };
   },
 );

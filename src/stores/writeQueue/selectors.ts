@@ -19,10 +19,6 @@ export function selectNextWrite(state: RootState): QueuedWrite | undefined {
   return selectIsOnSetupNetwork(state) ? undefined : selectPendingWrites(state)[0];
 }
 
-export function selectReplacedIds(state: RootState): Record<string, string> {
-  return state.writeQueue.replacedIds;
-}
-
 /** Creates a selector of cached data as it will be once the pending writes have been sent. */
 export function createPendingSelector<Data>(
   selectCachedData: (state: RootState) => Data | null,
