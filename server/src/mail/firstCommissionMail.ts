@@ -6,7 +6,7 @@ import { STAGE_REQUIREMENTS } from '../features/learning/learningRules.js';
 import type { MailContent } from './mailLayout.js';
 import { enqueueMail } from './mailQueue.js';
 
-export function createFirstCommissionMail(
+function createFirstCommissionMail(
   recipient: Recipient,
   { motorName, mountedAt }: { motorName: string; mountedAt: Date },
 ): MailContent {

@@ -40,9 +40,10 @@ export async function deleteExpiredCaptures(db: Database, retentionDays: number,
   await db
     .deleteFrom('captures')
     .where('takenAt', '<', subMilliseconds(now, milliseconds({ days: retentionDays })))
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('captures as newer')
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('captures as newer')
           .select('newer.id')
           .whereRef('newer.motorId', '=', 'captures.motorId')
           .whereRef('newer.takenAt', '>', 'captures.takenAt'),

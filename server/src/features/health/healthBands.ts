@@ -5,8 +5,8 @@ import {
   type OperatingPoint,
 } from '../learning/operatingModes.js';
 
-export const WARNING_BASELINE_RATIO = 1.5;
-export const FAULT_BASELINE_RATIO = 2.5;
+const WARNING_BASELINE_RATIO = 1.5;
+const FAULT_BASELINE_RATIO = 2.5;
 
 /** In ascending order of severity. */
 export const HEALTH_BANDS = ['normal', 'warning', 'fault'] as const;

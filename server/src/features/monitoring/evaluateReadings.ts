@@ -17,7 +17,7 @@ export interface MotorHistory {
   repairPeriods: RepairPeriod[];
 }
 
-export interface Evaluation extends Transition {
+interface Evaluation extends Transition {
   /** The readings that count towards the baselines. */
   sampledReadings: Set<MeasuredReading>;
 }

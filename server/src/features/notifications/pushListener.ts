@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -21,7 +20,7 @@ export interface PushListener {
 export function createPushListener(databaseUrl: string, logger: Logger): PushListener {
   const polls = new Set<{ orgId: string; finish: (isWoken: boolean) => void }>();
   let client: pg.Client | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   function wakePolls(orgId: string | undefined) {
