@@ -12,6 +12,7 @@ export interface FakePermissions extends PermissionService {
   setStatus(name: PermissionName, status: PermissionStatus): void;
   /** Sets the status that the system prompt results in. The default is `granted`. */
   setPromptAnswer(name: PermissionName, status: PermissionStatus): void;
+  getStatuses(): PermissionStatuses;
   /** Returns the permissions for which a system prompt was shown, in order. */
   getShownPrompts(): PermissionName[];
   getOpenedSettingsPages(): SettingsPage[];
@@ -49,6 +50,7 @@ export function createFakePermissions(
     setPromptAnswer(name, status) {
       promptAnswers[name] = status;
     },
+    getStatuses: () => ({ ...statuses }),
     getShownPrompts: () => [...shownPrompts],
     getOpenedSettingsPages: () => [...openedSettingsPages],
   };

@@ -37,6 +37,7 @@ export function PreviewPage() {
             />
             The phone is online
           </label>
+          <div>Banners appear once notifications are enabled in the app.</div>
         </DevPanel>
       </div>
     </main>

@@ -6,14 +6,22 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { NotificationBanner } from './NotificationBanner';
 import { readControlUrl } from './previewOptions';
 
+// The OS remembers permissions across app restarts, so the preview does across reloads.
+const permissionsKey = `permissions:${window.phoneOptions?.phoneId ?? 'default'}`;
+const storedPermissions = localStorage.getItem(permissionsKey);
+
 const services = createFakeServices({
   controlUrl: readControlUrl(),
   languageTags: navigator.languages,
   storage: createAsyncStorage('storage'),
   secretStorage: createAsyncStorage('keychain'),
   ...window.phoneOptions,
+  ...(storedPermissions && { permissions: JSON.parse(storedPermissions) }),
 });
 window.fakeServices = services;
+window.addEventListener('pagehide', () =>
+  localStorage.setItem(permissionsKey, JSON.stringify(services.permissions.getStatuses())),
+);
 window.addEventListener('online', () => services.connectivity.emitChange(true));
 window.addEventListener('offline', () => services.connectivity.emitChange(false));
 

@@ -104,3 +104,14 @@ test('deleted by a colleague', async ({ app, t, captureScreen }) => {
   await expect(app.getText(t('motorForm:deleted.message'))).toBeVisible();
   await captureScreen('motor-form-deleted');
 });
+
+test('optional fields in the wizard', async ({ app, t, captureScreen }) => {
+  await app.openSignedIn({ unpairedSensors: [{ step: 'motor' }] });
+  await app.openTab('sensors');
+  await app.getText(`${t('sensors:tabs.unpaired')} (1)`).click();
+  await app.getText(t('sensors:nextStep.motor')).click();
+  await app.getRow(t('motorForm:sections.details')).click();
+  await app.getField(t('motorForm:fields.ratedRpm')).fill('50');
+  await app.getField(t('motorForm:fields.voltage')).click();
+  await captureScreen('motor-form-in-wizard');
+});

@@ -58,7 +58,7 @@ export class AppDriver {
     return organisation;
   }
 
-  /** Kills and relaunches the app. Storage, the keychain and the connection state are kept. */
+  /** Kills and relaunches the app. Storage, the keychain, permissions and connectivity are kept. */
   async restart(): Promise<void> {
     await this.page.reload();
   }
