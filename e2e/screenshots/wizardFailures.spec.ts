@@ -68,7 +68,7 @@ for (const [platform, kind] of [
     await wizard.openScan({}, { platform });
     await wizard.scanNewSensor('not_answering');
     await wizard.joinSensor();
-    await wizard.skipSecondsAt(t('wizard:wifi.joining.contacting'), 0);
+    await wizard.expectActiveItem(t('wizard:wifi.joining.contacting'));
     await captureScreen('wizard-wifi-joining');
 
     await wizard.skipSecondsAt(t('wizard:wifi.joining.contacting'), PAST_CONTACT_TIMEOUT_SECONDS);
@@ -120,3 +120,56 @@ for (const [failure, cause] of TIMEOUT_CAUSES) {
     await captureScreen(getScreenName(`timeout_${cause}`));
   });
 }
+
+test('error responses', async ({ app, page, wizard, t, captureScreen }) => {
+  const retry = () => app.getButton(t('common:actions.retry')).click();
+  await wizard.openScan();
+  await wizard.scanNewSensor();
+
+  const serverError = { status: 500, json: { code: 'internal_error', message: '' } };
+  await page.route('**/sensors/*/provision', (route) => route.fulfill(serverError), { times: 1 });
+  await wizard.joinSensor();
+  await wizard.expectHeading(t('wizard:wifi.failures.server_error.title'));
+  await captureScreen(getScreenName('server_error'));
+
+  await page.route('**/sensor/networks', (route) => route.fulfill({ json: [] }), { times: 1 });
+  await retry();
+  await expect(app.getText(t('wizard:wifi.choose.noNetworks'))).toBeVisible();
+  await captureScreen('wizard-wifi-no-networks');
+
+  await page.route('**/sensor/provision', (route) => route.fulfill({ status: 400 }));
+  await app.getButton(t('wizard:wifi.choose.searchAgain')).click();
+  await wizard.selectOption(FACILITY_NETWORKS.open.ssid);
+  await app.getButton(t('wizard:wifi.connect')).click();
+  await wizard.expectHeading(t('wizard:wifi.failures.credentials_rejected.title'));
+  await captureScreen(getScreenName('credentials_rejected'));
+});
+
+test('remembered network out of range', async ({ app, page, wizard, t, captureScreen }) => {
+  const otherNetworks = [1, 2, 3, 4, 5, 6].map((hallNumber) => ({
+    ssid: `Hall-${hallNumber}`,
+    rssiDbm: -45 - 7 * hallNumber,
+    secured: true,
+  }));
+  await page.route('**/sensor/networks', (route) => route.fulfill({ json: otherNetworks }));
+  await wizard.openScan();
+  await app.scriptPhone(
+    (phone, secret: string) => phone.keychain.setSecret('facilityNetwork', secret),
+    JSON.stringify(FACILITY_NETWORKS.plant),
+  );
+  await wizard.scanNewSensor();
+  await app.getButton(t('wizard:wifi.connect')).click();
+  await expect(app.getText(t('wizard:wifi.choose.outOfRange', { ssid }))).toBeVisible();
+  await captureScreen('wizard-wifi-out-of-range');
+});
+
+test('timeout while the sensor is asked why', async ({ app, page, wizard, t, captureScreen }) => {
+  await wizard.openScan();
+  await wizard.scanNewSensor('wrong_password');
+  await wizard.sendNetwork();
+  await wizard.expectActiveItem(t('wizard:wifi.connecting.waiting'));
+  await page.route('**/sensor/status', (route) => route.abort());
+  await wizard.skipSecondsAt(t('wizard:wifi.connecting.waiting'), PAST_REPORT_TIMEOUT_SECONDS);
+  await expect(app.getText(t('wizard:wifi.timeout.causes.checking.title'))).toBeVisible();
+  await captureScreen(getScreenName('timeout_checking'));
+});

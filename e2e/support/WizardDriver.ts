@@ -59,11 +59,13 @@ export class WizardDriver {
     return this.app.getButton(this.t('wizard:mount.confirm')).click();
   }
 
-  /** Once `text` is shown, moves the phone's clock forward, so that a timeout elapses at once. */
-  async skipSecondsAt(text: string, seconds: number): Promise<void> {
-    await expect(
-      this.page.getByLabel(this.t('wizard:checklist.active', { label: text })),
-    ).toBeVisible();
+  async expectActiveItem(label: string): Promise<void> {
+    await expect(this.page.getByLabel(this.t('wizard:checklist.active', { label }))).toBeVisible();
+  }
+
+  /** Once the checklist reaches `label`, moves the phone's clock forward. */
+  async skipSecondsAt(label: string, seconds: number): Promise<void> {
+    await this.expectActiveItem(label);
     const nowMs = await this.page.evaluate(() => Date.now());
     await this.page.clock.setSystemTime(nowMs + seconds * 1_000);
   }

@@ -54,6 +54,20 @@ describe('a failure to join', () => {
     expect(phone.permissions.getOpenedSettingsPages()).toEqual(['location']);
   });
 
+  it('continues with Retry once location is allowed in Settings', async () => {
+    const { phone } = await openWifiStep(undefined, {
+      platform: 'android',
+      permissions: { location: 'blocked' },
+    });
+    await pressButton('Join the sensor');
+    await pressButton('Open Settings');
+
+    phone.permissions.setStatus('location', 'granted');
+    await pressButton('Retry');
+
+    expect(await findHeading('Choose the facility WiFi')).toBeOnTheScreen();
+  });
+
   it('continues with Retry once a sleeping sensor is awake', async () => {
     const { serial } = await openWifiStep('asleep');
     await pressButton('Join the sensor');
@@ -70,7 +84,7 @@ describe('a failure to join', () => {
 
     await pressButton('Join the sensor');
 
-    expect(await screen.findByText(new RegExp(`answered instead of ${serial}`))).toBeOnTheScreen();
+    expect(await screen.findByText(new RegExp(`Scanned: ${serial}`))).toBeOnTheScreen();
   });
 
   it.each([

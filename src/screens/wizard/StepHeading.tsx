@@ -17,7 +17,7 @@ export function StepHeading({ title, subtitle, badge, children }: StepHeadingPro
   useAnnouncement(title);
 
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, Boolean(badge) && styles.outcome]}>
       {badge ? <View style={styles.badge}>{badge}</View> : null}
       <Text variant="heading" role="heading" align={align}>
         {title}
@@ -34,5 +34,6 @@ export function StepHeading({ title, subtitle, badge, children }: StepHeadingPro
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
+  outcome: { paddingBottom: spacing.xs },
   badge: { alignItems: 'center', paddingVertical: spacing.sm },
 });

@@ -19,12 +19,12 @@ interface CameraNoticeProps {
 export function CameraNotice({ access, minHeight, onRequestAccess }: CameraNoticeProps) {
   const { t } = useTranslation(['wizard', 'common']);
   const { permissions } = useServices();
-  const isShortScreen = useIsShortScreen();
+  const hasRoomForDrawing = !useIsShortScreen() || access === 'unavailable';
   const drawingWidth = useDrawingWidth('small');
 
   return (
     <Card style={[styles.card, { minHeight }]}>
-      {!isShortScreen && <SensorDrawing highlight="label" width={drawingWidth} />}
+      {hasRoomForDrawing && <SensorDrawing highlight="label" width={drawingWidth} />}
       <View>
         <Text variant="button" align="center" role="heading">
           {t(`scan.camera.${access}.title`)}

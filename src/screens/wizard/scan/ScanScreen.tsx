@@ -79,7 +79,11 @@ export function ScanScreen({ route }: WizardScreenProps<'Scan'>) {
     <WizardLayout step="scan" onClose={closeWizard}>
       <ScrollContent>
         <StepHeading title={t('scan.title')} subtitle={t('scan.subtitle')} />
-        <Viewfinder notice={getViewfinderNotice()} onScan={readFrame} />
+        <Viewfinder
+          isCompact={registration.status === 'failed'}
+          notice={getViewfinderNotice()}
+          onScan={readFrame}
+        />
         <View style={styles.separator}>
           <View style={styles.separatorLine} />
           <Text variant="secondary" color="textSecondary">

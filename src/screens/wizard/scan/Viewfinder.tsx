@@ -14,16 +14,18 @@ import { ScanFrame } from './ScanFrame';
 import { useCameraAccess } from './useCameraAccess';
 
 const WINDOW_HEIGHT_RATIO = 0.35;
-const SHORT_SCREEN_HEIGHT = 180;
+const COMPACT_HEIGHT = 180;
 const FRAME_HEIGHT_RATIO = 0.66;
 
 interface ViewfinderProps {
+  /** Makes room for an error under the serial field. */
+  isCompact: boolean;
   /** Shown over the picture, where the user is looking. */
   notice: string | undefined;
   onScan: (qrValue: string) => void;
 }
 
-export function Viewfinder({ notice, onScan }: ViewfinderProps) {
+export function Viewfinder({ isCompact, notice, onScan }: ViewfinderProps) {
   const { t } = useTranslation('wizard');
   const styles = useStyles();
   const { QrScanner } = useServices();
@@ -31,7 +33,7 @@ export function Viewfinder({ notice, onScan }: ViewfinderProps) {
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const regularHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
-  const height = useIsShortScreen() ? SHORT_SCREEN_HEIGHT : regularHeight;
+  const height = useIsShortScreen() || isCompact ? COMPACT_HEIGHT : regularHeight;
   useAnnouncement(notice);
 
   if (access === 'checking') {

@@ -85,8 +85,9 @@ export function FailureView(props: FailureViewProps) {
     },
   };
   // The main button is always the next thing to do: first Settings, then Retry.
-  const [primaryAction, secondaryAction, ...otherActions] = [
-    ...(hasOpenedSettings ? [retry, openSettings] : [openSettings, retry]),
+  const primaryAction = openSettings && !hasOpenedSettings ? openSettings : retry;
+  const [secondaryAction, ...otherActions] = [
+    primaryAction === retry ? openSettings : retry,
     alternative && alternatives[alternative],
   ].filter((action) => action !== undefined);
 
@@ -100,7 +101,7 @@ export function FailureView(props: FailureViewProps) {
         />
         <InstructionList
           instructions={[
-            { title: t(`wifi.failures.${kind}.firstAction`, serials) },
+            { title: t(`wifi.failures.${kind}.firstAction`) },
             { title: t(`wifi.failures.${kind}.secondAction`) },
           ]}
         />
