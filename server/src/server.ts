@@ -3,7 +3,7 @@ import { listen } from './http/listen.js';
 import { startWorker } from './jobs/worker.js';
 import type { Services } from './services.js';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests and jobs in progress. It does not end the pool. */
   stop: () => Promise<void>;

@@ -7,7 +7,7 @@ import { createPushListener, type PushListener } from './features/notifications/
 import type { Mailer } from './mail/mailer.js';
 
 /** What an entry point hands in. It keeps ownership of `pool`, and ends it. */
-export interface ServerDependencies {
+interface ServerDependencies {
   config: Config;
   pool: pg.Pool;
   clock: Clock;

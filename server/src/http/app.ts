@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -17,7 +18,8 @@ export function createApp(services: Services): Express {
   app.use(createRequestLogger(services.logger));
   // TLS ends at the proxy, and the reset page must also submit over plain HTTP in development.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
-  app.use(compression());
+  // Repetitive JSON, such as the motor list, compresses nearly as well at the fastest level.
+  app.use(compression({ level: constants.Z_BEST_SPEED }));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -18,6 +18,6 @@ export const textSchema = z
     'Must not contain NUL or an unpaired surrogate',
   );
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 export const nameSchema = textSchema.trim().min(1).max(MAX_NAME_LENGTH);

@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Refuses new connections, and resolves when the requests in progress have been answered. */
   close: () => Promise<void>;

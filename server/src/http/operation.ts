@@ -30,7 +30,7 @@ export interface OperationSpec<
 
 export type SecurityScheme = 'accessToken' | 'sensorKey' | 'pushToken';
 
-export interface Authentication<Principal> {
+interface Authentication<Principal> {
   scheme: SecurityScheme | null;
   authenticate(request: Request, services: Services): Promise<Principal>;
 }

@@ -13,7 +13,7 @@ import {
   type OperationSpec,
 } from './operation.js';
 
-export interface UserContext {
+interface UserContext {
   user: SessionUser;
   /** The request's transaction for a write, and the pool for a read. */
   db: Database;

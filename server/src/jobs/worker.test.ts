@@ -14,7 +14,7 @@ describe('startWorker', () => {
     const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
     proxy.disconnect();
     const pool = createPool(proxy.databaseUrl, 3, server.services.logger);
-    const worker = startWorker({ ...server.services, pool }, []);
+    const worker = startWorker({ ...server.services, pool });
     onTestFinished(() => worker.stop().then(() => pool.end()));
     await expect.poll(() => server.logLines.join('')).toContain('Job runner failed');
 

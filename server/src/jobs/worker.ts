@@ -9,7 +9,7 @@ const CONCURRENCY = 2;
 const RESTART_DELAY_MS = 2000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
-export const CRON_ITEMS: CronItem[] = [
+const CRON_ITEMS: CronItem[] = [
   ...MONITORING_CRON_ITEMS,
   {
     task: 'deleteExpiredRecords',
@@ -22,9 +22,9 @@ export const CRON_ITEMS: CronItem[] = [
  * Runs queued and scheduled jobs. With several processes, each job runs in one of them. `stop`
  * resolves when the jobs in progress have finished.
  */
-export function startWorker(services: Services, cronItems = CRON_ITEMS) {
+export function startWorker(services: Services) {
   const controller = new AbortController();
-  const finished = runUntilAborted(services, cronItems, controller.signal);
+  const finished = runUntilAborted(services, controller.signal);
   return {
     stop(): Promise<void> {
       controller.abort();
@@ -34,11 +34,11 @@ export function startWorker(services: Services, cronItems = CRON_ITEMS) {
 }
 
 /** A runner stops by itself on some database errors, such as failing to record a job's result. */
-async function runUntilAborted(services: Services, cronItems: CronItem[], signal: AbortSignal) {
+async function runUntilAborted(services: Services, signal: AbortSignal) {
   const aborted = once(signal, 'abort');
   while (!signal.aborted) {
     try {
-      const runner = await startRunner(services, cronItems);
+      const runner = await startRunner(services);
       await Promise.race([runner.promise, aborted]);
       if (signal.aborted) {
         await runner.stop();
@@ -50,7 +50,7 @@ async function runUntilAborted(services: Services, cronItems: CronItem[], signal
   }
 }
 
-function startRunner(services: Services, cronItems: CronItem[]): Promise<Runner> {
+function startRunner(services: Services): Promise<Runner> {
   const { pool, db, clock, logger } = services;
   return run({
     pgPool: pool,
@@ -58,7 +58,7 @@ function startRunner(services: Services, cronItems: CronItem[]): Promise<Runner>
     noHandleSignals: true,
     // The metadata of an entry is dropped: it includes the job's payload, which can hold a secret.
     logger: new Logger(() => (level, message) => logger[PINO_LEVELS[level]](message)),
-    parsedCronItems: parseCronItems(cronItems),
+    parsedCronItems: parseCronItems(CRON_ITEMS),
     taskList: {
       ...createMonitoringTasks(services),
       deleteExpiredRecords: () => deleteExpiredRecords(db, clock.now()),

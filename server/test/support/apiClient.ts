@@ -1,13 +1,13 @@
 import supertest from 'supertest';
 
 /** The type of a response schema after JSON serialisation. */
-export type Serialized<Value> = Value extends Date
+type Serialized<Value> = Value extends Date
   ? string
   : Value extends object
     ? { [Key in keyof Value]: Serialized<Value[Key]> }
     : Value;
 
-export interface ApiResponse<Body = unknown> {
+interface ApiResponse<Body = unknown> {
   status: number;
   headers: Record<string, string>;
   body: Serialized<Body>;

@@ -3,7 +3,7 @@ import type { Clock } from '../../src/clock.js';
 
 export const START_TIME = new Date('2027-01-11T09:00:00Z');
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   set(time: Date): void;
   advance(duration: Duration): void;
 }

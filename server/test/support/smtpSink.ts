@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface SmtpSink {
+interface SmtpSink {
   url: string;
   getMessagesTo(address: string): ParsedMail[];
   /** While unavailable, the sink refuses every connection. */

@@ -6,7 +6,7 @@ import { createLogger } from '../../src/logger.js';
 
 const MAINTENANCE_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;

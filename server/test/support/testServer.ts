@@ -1,5 +1,5 @@
 import { Logger, runOnce } from 'graphile-worker';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/database.js';
 import { createApp } from '../../src/http/app.js';
@@ -13,6 +13,8 @@ import { createFakeClock, START_TIME } from './fakeClock.js';
 import { startSmtpSink } from './smtpSink.js';
 import { createTemporaryDatabase } from './temporaryDatabase.js';
 import { createTestEnvironment } from './testEnvironment.js';
+
+const JOB_RELEASE_TIMEOUT_MS = 30_000;
 
 export type TestServer = Awaited<ReturnType<typeof useTestServer>>;
 
@@ -56,6 +58,13 @@ export async function useTestServer(environmentOverrides: Record<string, string>
       noHandleSignals: true,
       logger: new Logger(() => () => {}),
     });
+    // runOnce resolves before it has recorded each job's result.
+    await vi.waitUntil(async () => (await countLockedJobs()) === 0, JOB_RELEASE_TIMEOUT_MS);
+  }
+
+  async function countLockedJobs() {
+    const query = 'select from graphile_worker.jobs where locked_at is not null';
+    return (await pool.query(query)).rowCount;
   }
 
   const { db } = services;

@@ -43,11 +43,13 @@ export async function createNode(
   if (existingNode) {
     return existingNode;
   }
+  // Under the lock, the only conflict left is another organisation inserting the same id.
   return db
     .insertInto('hierarchyNodes')
     .values({ id, orgId, kind, parentId, ...getNameColumns(name) })
+    .onConflict((conflict) => conflict.doNothing())
     .returning(NODE_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createNotFoundError(kind, String(id)));
 }
 
 export async function renameNode(

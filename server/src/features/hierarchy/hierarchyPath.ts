@@ -3,7 +3,7 @@ import { ApiError } from '../../http/apiError.js';
 import { getNode } from './hierarchyNodes.js';
 import type { HierarchyNode } from './hierarchySchemas.js';
 
-export interface HierarchyPath {
+interface HierarchyPath {
   locationId: string | null;
   plantId: string | null;
   processId: string | null;

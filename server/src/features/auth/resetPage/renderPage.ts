@@ -16,7 +16,7 @@ const MESSAGE_ICON_PATHS = {
   unavailable: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 7.5v5.5M12 16.5v.01',
 };
 
-export type MessageKind = keyof typeof MESSAGE_ICON_PATHS;
+type MessageKind = keyof typeof MESSAGE_ICON_PATHS;
 
 export interface ResetForm {
   token: string;
