@@ -115,7 +115,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   // Sensors catch up before the worker starts, or its offline check would blame them for the pause.
   await simulator.runDueTasks();
   const stopSimulator = simulator.startLoop();
-  const worker = await startWorker(services);
+  const worker = startWorker(services);
 
   return {
     addresses: { apiUrl: api.url, controlUrl: control.url, inboxUrl: inbox.url, databaseUrl },
