@@ -15,6 +15,7 @@ const MOTOR = {
   bearingModel: '6314-C3',
 };
 const LONGEST_NAME = 'Secondary dust extraction fan, north gallery, standby unit 2';
+const ANY_MOTOR_URL = /\/api\/motors/;
 const MOTOR_DETAIL_URL = '**/api/motors/*';
 
 const STATES: MotorState[] = [
@@ -102,6 +103,27 @@ test('motor detail: loading', async ({ app, page, captureScreen }) => {
   await page.route(MOTOR_DETAIL_URL, () => undefined);
   await openMotor(app, { state: 'warning' });
   await captureScreen('motor-detail-loading');
+});
+
+/** Opens the motor from its alert, which works while the list of motors is not cached. */
+async function openMotorFromAlert(app: AppDriver) {
+  await app.openSignedIn({ motors: [{ ...MOTOR, state: 'warning' }] });
+  await app.openTab('alerts');
+  await app.getRow(MOTOR.name).click();
+}
+
+test('motor detail: skeleton', async ({ app, page, t, captureScreen }) => {
+  await page.route(ANY_MOTOR_URL, () => undefined);
+  await openMotorFromAlert(app);
+  await expect(app.getText(t('motorDetail:title'))).toBeVisible();
+  await captureScreen('motor-detail-skeleton');
+});
+
+test('motor detail: error', async ({ app, page, t, captureScreen }) => {
+  await page.route(ANY_MOTOR_URL, (route) => route.abort());
+  await openMotorFromAlert(app);
+  await expect(app.getText(t('motorDetail:loadFailed'))).toBeVisible();
+  await captureScreen('motor-detail-error');
 });
 
 test('motor detail: old cache', async ({ app, page, captureScreen }) => {

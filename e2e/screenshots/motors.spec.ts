@@ -71,7 +71,7 @@ test('motors: offline with a pending change', async ({ app, page, t, captureScre
   await app.setOnline(false);
   await app.getButton(t('motorDetail:repair.enter')).click();
   await app.getButton(t('motorDetail:repair.enterConfirm')).click();
-  await page.getByTestId('repair-banner').scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('repair-banner')).toBeInViewport({ ratio: 1 });
   await captureScreen('motor-detail-offline-pending');
 
   await app.getButton(t('common:actions.back')).click();

@@ -6,7 +6,7 @@ export const PREDICTIVE_STAGE_DURATION_MS = 14 * MS_PER_DAY;
 
 export type LearningStage = Exclude<Motor['learningStage'], 'none'>;
 
-export const LEARNING_STAGES: readonly LearningStage[] = ['quick', 'predictive', 'full'];
+const LEARNING_STAGES: readonly LearningStage[] = ['quick', 'predictive', 'full'];
 
 export type LearningInput = Pick<
   Motor,

@@ -119,7 +119,7 @@ describe('groups', () => {
 
     await pressButton(/^Riverside/);
 
-    expect(screen.getByText('Fault · 1')).toBeOnTheScreen();
+    expect(screen.getByText('1 Fault')).toBeOnTheScreen();
   });
 
   it('finds a motor inside a collapsed group', async () => {

@@ -21,10 +21,18 @@ interface MonitoredMotorProps {
   sensorId: string;
   detail: MotorDetail | undefined;
   isDetailLoading: boolean;
+  /** Called when the user confirms a change, whose result appears above the other sections. */
+  onChangeConfirmed: () => void;
 }
 
 /** The sections of a motor that has a mounted sensor. */
-export function MonitoredMotor({ motor, sensorId, detail, isDetailLoading }: MonitoredMotorProps) {
+export function MonitoredMotor({
+  motor,
+  sensorId,
+  detail,
+  isDetailLoading,
+  onChangeConfirmed,
+}: MonitoredMotorProps) {
   const { t } = useTranslation('motorDetail');
   const [openDialog, setOpenDialog] = useState<DialogName | null>(null);
   const closeDialog = () => setOpenDialog(null);
@@ -33,6 +41,11 @@ export function MonitoredMotor({ motor, sensorId, detail, isDetailLoading }: Mon
   const learningCard = (
     <LearningCard motor={motor} waitReason={detail?.learningWaitReason ?? null} />
   );
+
+  function handleConfirmed(): void {
+    closeDialog();
+    onChangeConfirmed();
+  }
 
   return (
     <>
@@ -74,10 +87,16 @@ export function MonitoredMotor({ motor, sensorId, detail, isDetailLoading }: Mon
           sensorId={sensorId}
           direction={direction}
           isVisible={openDialog === direction}
-          onClose={closeDialog}
+          onConfirmed={handleConfirmed}
+          onCancel={closeDialog}
         />
       ))}
-      <RelearnDialog motor={motor} isVisible={openDialog === 'relearn'} onClose={closeDialog} />
+      <RelearnDialog
+        motor={motor}
+        isVisible={openDialog === 'relearn'}
+        onConfirmed={handleConfirmed}
+        onCancel={closeDialog}
+      />
     </>
   );
 }

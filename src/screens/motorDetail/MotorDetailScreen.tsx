@@ -1,4 +1,7 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ActionBar } from '../../components/ActionBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -21,6 +24,8 @@ import { WebAppNote } from './WebAppNote';
 
 export function MotorDetailScreen({ route, navigation }: AppScreenProps<'MotorDetail'>) {
   const { t } = useTranslation('motorDetail');
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isMotionReduced = useReducedMotion();
   const getErrorMessage = useErrorMessage();
   const {
     data: motor,
@@ -69,6 +74,7 @@ export function MotorDetailScreen({ route, navigation }: AppScreenProps<'MotorDe
       <MotorHeader motor={motor} />
       <SyncBar />
       <ScrollContent
+        ref={scrollRef}
         refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       >
         {motor.sensorId !== null && motor.learningStage !== 'none' ? (
@@ -77,6 +83,9 @@ export function MotorDetailScreen({ route, navigation }: AppScreenProps<'MotorDe
             sensorId={motor.sensorId}
             detail={detail}
             isDetailLoading={!detail && !error}
+            onChangeConfirmed={() =>
+              scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced })
+            }
           />
         ) : (
           <UnmonitoredMotor motor={motor} />

@@ -11,10 +11,11 @@ import { useNow } from '../shared/useNow';
 interface RelearnDialogProps {
   motor: Motor;
   isVisible: boolean;
-  onClose: () => void;
+  onConfirmed: () => void;
+  onCancel: () => void;
 }
 
-export function RelearnDialog({ motor, isVisible, onClose }: RelearnDialogProps) {
+export function RelearnDialog({ motor, isVisible, onConfirmed, onCancel }: RelearnDialogProps) {
   const { t } = useTranslation(['motorDetail', 'common']);
   const { formatDate } = useFormatters();
   const submitWrite = useSubmitWrite();
@@ -22,7 +23,7 @@ export function RelearnDialog({ motor, isVisible, onClose }: RelearnDialogProps)
   const { id, name, status } = motor;
 
   function startRelearning(): void {
-    onClose();
+    onConfirmed();
     submitWrite({ operation: 'startRelearning', args: { id }, subject: name });
   }
 
@@ -34,7 +35,7 @@ export function RelearnDialog({ motor, isVisible, onClose }: RelearnDialogProps)
       message={t('relearn.message', { name, date })}
       confirmLabel={t('relearn.confirm')}
       onConfirm={startRelearning}
-      onCancel={onClose}
+      onCancel={onCancel}
     >
       {(status === 'warning' || status === 'fault') && (
         <Banner

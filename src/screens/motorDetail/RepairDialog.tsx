@@ -10,7 +10,8 @@ interface RepairDialogProps {
   /** Set by the action that opened the dialog, so a colleague's change cannot reverse it. */
   direction: 'enter' | 'exit';
   isVisible: boolean;
-  onClose: () => void;
+  onConfirmed: () => void;
+  onCancel: () => void;
 }
 
 export function RepairDialog({
@@ -18,7 +19,8 @@ export function RepairDialog({
   sensorId,
   direction,
   isVisible,
-  onClose,
+  onConfirmed,
+  onCancel,
 }: RepairDialogProps) {
   const { t } = useTranslation('motorDetail');
   const submitWrite = useSubmitWrite();
@@ -26,7 +28,7 @@ export function RepairDialog({
   const message = t(`repair.${direction}Message`, { name: motor.name });
 
   function setRepairMode(): void {
-    onClose();
+    onConfirmed();
     submitWrite({
       operation: 'setRepairMode',
       args: { id: motor.id, repairModeUpdate: { enabled: direction === 'enter' } },
@@ -42,7 +44,7 @@ export function RepairDialog({
       message={direction === 'exit' ? `${message} ${resumeMessage}` : message}
       confirmLabel={t(`repair.${direction}Confirm`)}
       onConfirm={setRepairMode}
-      onCancel={onClose}
+      onCancel={onCancel}
     />
   );
 }

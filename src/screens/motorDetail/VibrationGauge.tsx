@@ -18,7 +18,7 @@ const BAND_HEIGHT = 8;
 const MARKER_WIDTH = 8;
 const MARKER_HEIGHT = 22;
 /** Keeps the labels from colliding when the user's text size is at its largest. */
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.2;
 
 /** The height at the default text size, for the skeleton. */
 export const GAUGE_HEIGHT = 57;

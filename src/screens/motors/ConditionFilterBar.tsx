@@ -123,7 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: 'transparent',
     backgroundColor: colors.headerControl,
   },
-  selectedTile: { backgroundColor: colors.surface, borderColor: colors.headerAccent },
+  selectedTile: { backgroundColor: colors.primaryContainer, borderColor: colors.headerAccent },
   pressedTile: { opacity: opacity.pressed },
   count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

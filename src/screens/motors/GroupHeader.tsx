@@ -35,7 +35,7 @@ function WorstConditionChip({ summary }: { summary: BranchSummary }) {
   const status = t(`status.${summary.worstCondition}`);
   return (
     <Chip
-      label={`${status} · ${formatNumber(summary.worstCount)}`}
+      label={`${formatNumber(summary.worstCount)} ${status}`}
       {...CONDITION_APPEARANCE[summary.worstCondition]}
     />
   );
