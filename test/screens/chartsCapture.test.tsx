@@ -70,13 +70,11 @@ describe('FFT', () => {
   it('lists the highest peaks with their orders', async () => {
     await openTab('FFT');
 
-    expect(screen.getByTestId('highest-peaks')).toHaveTextContent(
-      [
-        '3,200.0 Hz128.0× speed0.400 g',
-        '25.0 Hz1.00× speed0.100 g',
-        '50.0 Hz2.00× speed0.0500 g',
-      ].join(''),
-    );
+    const [first, second, third] = getRows('highest-peaks');
+
+    expect(first).toHaveAccessibleName('3,200.0 Hz, 128.0× speed, 0.400 g');
+    expect(second).toHaveAccessibleName('25.0 Hz, 1.00× speed, 0.100 g');
+    expect(third).toHaveAccessibleName('50.0 Hz, 2.00× speed, 0.0500 g');
   });
 
   it('zooms to a peak that is tapped', async () => {
@@ -100,7 +98,7 @@ describe('FFT', () => {
 
     await selectOption('Velocity');
 
-    expect(getRows('highest-peaks')[0]).toHaveTextContent('25.0 Hz1.00× speed6.24 mm/s');
+    expect(getRows('highest-peaks')[0]).toHaveAccessibleName('25.0 Hz, 1.00× speed, 6.24 mm/s');
   });
 
   it('shows velocity in in/s to a user with imperial units', async () => {

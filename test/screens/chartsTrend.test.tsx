@@ -121,6 +121,18 @@ describe('RMS trend states', () => {
     expect(await screen.findByText(/^Only one reading so far/)).toBeOnTheScreen();
   });
 
+  it('explains why a motor that never ran has no statistics', async () => {
+    const { organisation } = await renderSignedInApp({
+      motors: [{ name: MOTOR_NAME, state: 'no_reading' }],
+    });
+    await control.sendReport(organisation.getMotorId(MOTOR_NAME), { readings: [{ rpm: 0 }] });
+    await control.sendReport(organisation.getMotorId(MOTOR_NAME), { readings: [{ rpm: 0 }] });
+
+    await navigateToCharts();
+
+    expect(await screen.findByText(/^The motor was stopped at every reading/)).toBeOnTheScreen();
+  });
+
   it('explains why a new motor has no limits', async () => {
     await openCharts({ state: 'finishing_soon_stopped' });
 

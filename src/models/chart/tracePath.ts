@@ -9,7 +9,7 @@ export interface PlotProjection {
   projectY: Projection;
 }
 
-export interface TracePath {
+interface TracePath {
   /** SVG path data that joins the samples of each segment. */
   line: string;
   /** SVG path data of very short strokes, which a round line cap turns into dots. */

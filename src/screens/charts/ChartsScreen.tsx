@@ -59,7 +59,7 @@ export function ChartsScreen({ navigation, route }: AppScreenProps<'Charts'>) {
     );
   }
 
-  const tabBar = (
+  const tabBar = !motor.isDeleted && (
     <SegmentedControl
       placement="header"
       options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

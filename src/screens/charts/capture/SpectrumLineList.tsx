@@ -7,6 +7,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { sizes, spacing } from '../../../theme/metrics';
+import { joinUnit } from './signalFormatters';
 import type { SpectrumLine } from './spectrumModel';
 
 interface SpectrumLineListProps {
@@ -14,6 +15,10 @@ interface SpectrumLineListProps {
   lines: SpectrumLine[];
   onSelect: (frequencyHz: number) => void;
   testID: string;
+}
+
+function describeLine({ frequency, order, value, unit }: SpectrumLine): string {
+  return [frequency, order, joinUnit(value, unit)].filter(Boolean).join(', ');
 }
 
 export function SpectrumLineList({ title, lines, onSelect, testID }: SpectrumLineListProps) {
@@ -31,6 +36,7 @@ export function SpectrumLineList({ title, lines, onSelect, testID }: SpectrumLin
           <Pressable
             key={line.frequencyHz}
             role="button"
+            aria-label={describeLine(line)}
             accessibilityHint={t('spectrum.zoomHint')}
             onPress={() => onSelect(line.frequencyHz)}
             style={({ pressed }) => [styles.row, pressed && styles.pressed]}

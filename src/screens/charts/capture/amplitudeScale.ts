@@ -13,7 +13,7 @@ import { formatSignificant, SYMBOLS } from './signalFormatters';
 import type { SpectrumOptions } from './spectrumOptions';
 
 /** A spectrum in the unit and scale that the user chose. */
-export interface AmplitudeScale {
+interface AmplitudeScale {
   series: Series;
   unit: string;
   axisTitle: string;
