@@ -4,7 +4,8 @@ const MAX_CAPTURE_COUNT = 8;
 
 /** Captures the page until two images are equal, so that no transition is caught halfway. */
 export async function captureStableScreen(page: Page, outputPath: string): Promise<void> {
-  await page.evaluate(() => document.fonts.ready);
+  // A face that failed to load rejects, so that no image shows a fallback font.
+  await page.evaluate(() => Promise.all(Array.from(document.fonts, (face) => face.load())));
   await page.mouse.move(0, 0);
 
   let previousImage: Buffer | undefined;

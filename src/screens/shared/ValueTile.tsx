@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../theme/metrics';
+
+/** Scaled by the text size, so that large text puts each tile on its own row. */
+const MIN_TILE_WIDTH = 130;
 
 interface ValueTileProps {
   icon: IconName;
@@ -13,8 +16,10 @@ interface ValueTileProps {
 }
 
 export function ValueTile({ icon, label, testID, children }: ValueTileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = Math.min(MIN_TILE_WIDTH * fontScale, width / 2);
   return (
-    <Card accessible padded={false} style={styles.tile} testID={testID}>
+    <Card accessible padded={false} style={[styles.tile, { minWidth }]} testID={testID}>
       <View style={styles.labelRow}>
         <Icon name={icon} size={sizes.iconSmall} />
         <Text variant="secondary" color="textSecondary" style={styles.label}>
