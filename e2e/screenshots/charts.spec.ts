@@ -66,12 +66,11 @@ test('charts: time waveform', async ({ charts, app, t, captureScreen }) => {
   await charts.waitForPlot();
   await captureScreen('charts-waveform');
 
-  const zoomInButton = app.getButton(t('charts:controls.zoomIn'));
-  await zoomInButton.click({ clickCount: 2 });
-  await captureScreen('charts-waveform-zoomed');
-
-  await zoomInButton.click({ clickCount: 4 });
+  await app.getButton(t('charts:controls.zoomIn')).click({ clickCount: 4 });
   await captureScreen('charts-waveform-samples');
+
+  await app.getButton(t('charts:controls.reset')).click();
+  await captureScreen('charts-waveform-whole');
 });
 
 test('charts: FFT', async ({ charts, page, t, captureScreen }) => {

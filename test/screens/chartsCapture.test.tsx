@@ -12,6 +12,11 @@ import {
 import { pressButton } from '../support/renderApp';
 
 const FLAT_CAPTURE = { sampleRateHz: 1024, rpm: 0, waveform: buildWaveform({ offsetG: 1 }) };
+const SPIKE_CAPTURE = {
+  sampleRateHz: 1000,
+  rpm: 1500,
+  waveform: buildWaveform({ sampleCount: 1000 }).fill(2, 600, 601),
+};
 
 async function openTab(
   tabName: 'Time waveform' | 'FFT',
@@ -41,18 +46,22 @@ describe('time waveform', () => {
     expect(screen.getByText(/^Captured .*\d\d:\d\d · 8,192 Hz · 1\.00 s$/)).toBeOnTheScreen();
   });
 
-  it('zooms in on a one-sample spike with the button', async () => {
-    const waveform = buildWaveform({ sampleCount: 1000 }).fill(2, 600, 601);
-    await openTab('Time waveform', { sampleRateHz: 1000, rpm: 1500, waveform });
+  it('opens on the 120 ms around the peak', async () => {
+    await openTab('Time waveform', SPIKE_CAPTURE);
 
-    await pressButton('Zoom in');
-
-    expect(screen.getByLabelText('Showing 433 ms to 767 ms')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Showing 540 ms to 660 ms')).toBeOnTheScreen();
   });
 
-  it('returns to the whole capture', async () => {
-    await openTab('Time waveform');
+  it('closes in on the peak with the zoom button', async () => {
+    await openTab('Time waveform', SPIKE_CAPTURE);
+
     await pressButton('Zoom in');
+
+    expect(screen.getByLabelText('Showing 580 ms to 620 ms')).toBeOnTheScreen();
+  });
+
+  it('shows the whole capture on request', async () => {
+    await openTab('Time waveform');
 
     await pressButton('Show all');
 

@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   wideBody: { flexDirection: 'row' },
   plotColumn: { marginTop: spacing.sm },
   widePlotColumn: { flex: 1 },
-  yAxisTitle: { marginHorizontal: spacing.md, marginBottom: spacing.xxs },
+  yAxisTitle: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
   positionBar: { marginTop: spacing.xs, marginRight: CHART_KIT_PADDING.right },
 });

@@ -31,9 +31,9 @@ export function ChartToolbar({ model, frame, actions, isColumn }: ChartToolbarPr
   const isSelected = cursor?.isAutomatic === false;
   const readout = cursor && model.getReadout(cursor.index);
 
-  /** Closes in on the cursor, unless the user has moved the view and selected nothing in it. */
+  /** Closes in on the cursor, unless that only follows the right edge of a zoomed view. */
   function zoomIn() {
-    if (cursor && (isSelected || !isZoomed)) {
+    if (cursor && (isSelected || !isZoomed || model.automaticCursor === 'extreme')) {
       const { x } = getPoint(series, cursor.index);
       actions.show(centerViewport(x, getSpan(viewport) / BUTTON_ZOOM_FACTOR), x);
     } else {

@@ -27,6 +27,8 @@ export interface Readout {
 export interface ChartModel {
   series: Series;
   limits: ViewportLimits;
+  /** The view when the chart opens. The whole axis by default. */
+  initialViewport?: NumericRange;
   xAxis: {
     title: string;
     generateTicks: TickGenerator;

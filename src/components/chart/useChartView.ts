@@ -25,11 +25,12 @@ export interface ChartActions {
   reset(): void;
 }
 
-const INITIAL_VIEW: ChartView = { viewport: null, cursorX: null };
-
 /** Holds the visible range and the cursor. `actions` changes only with `model`. */
 export function useChartView(model: ChartModel) {
-  const [view, setView] = useState(INITIAL_VIEW);
+  const [view, setView] = useState<ChartView>({
+    viewport: model.initialViewport ?? null,
+    cursorX: null,
+  });
 
   const actions = useMemo((): ChartActions => {
     const { limits, series } = model;
@@ -56,7 +57,7 @@ export function useChartView(model: ChartModel) {
           return { cursorX: getPoint(series, index).x };
         }),
       show: (viewport, cursorX) => updateView(() => ({ viewport, cursorX })),
-      reset: () => setView(INITIAL_VIEW),
+      reset: () => setView({ viewport: null, cursorX: null }),
     };
   }, [model]);
 

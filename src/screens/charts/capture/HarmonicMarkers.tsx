@@ -11,6 +11,8 @@ interface HarmonicMarkersProps {
 }
 
 const LABEL_GAP = 4;
+/** The line that leads from the markers to their shared label, clear of the y axis's labels. */
+const LEADER_LENGTH = 20;
 const MIN_LABEL_SPACING_EM = 1.6;
 
 /** Lines at 1×, 2× and 3× running speed. They share one label until the zoom separates them. */
@@ -25,9 +27,11 @@ export function HarmonicMarkers({ plot, shaftFrequencyHz }: HarmonicMarkersProps
   }
   const spacing = plot.projectX(shaftFrequencyHz) - plot.projectX(0);
   const isCrowded = spacing < MIN_LABEL_SPACING_EM * plot.fontSize;
-  const labels = isCrowded
-    ? [{ text: markers.map((marker) => marker.text).join(' '), x: firstMarker.x - LABEL_GAP }]
-    : markers;
+  const sharedLabel = {
+    text: markers.map((marker) => marker.text).join('\u2002'),
+    x: firstMarker.x + LEADER_LENGTH + LABEL_GAP,
+  };
+  const labels = isCrowded ? [sharedLabel] : markers;
 
   return (
     <>
@@ -37,6 +41,13 @@ export function HarmonicMarkers({ plot, shaftFrequencyHz }: HarmonicMarkersProps
         strokeOpacity={isCrowded ? 0.5 : 1}
         strokeDasharray={[2, 4]}
       />
+      {isCrowded && (
+        <Path
+          d={`M${firstMarker.x} ${plot.top}l${plot.top / 2} ${-plot.top / 2}H${firstMarker.x + LEADER_LENGTH}`}
+          fill="none"
+          stroke={colors.inputBorder}
+        />
+      )}
       {labels.map(({ text, x }) => (
         <PlotLabel
           key={text}

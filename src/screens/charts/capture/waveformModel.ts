@@ -3,12 +3,14 @@ import type { ChartModel } from '../../../components/chart/chartModel';
 import { NO_VALUE } from '../../../components/chart/ChartReadout';
 import { findExtremeIndex, getPoint } from '../../../models/chart/series';
 import { createLinearTickGenerator } from '../../../models/chart/ticks';
-import { MIN_VISIBLE_INTERVAL_COUNT } from '../../../models/chart/viewport';
+import { centerViewport, MIN_VISIBLE_INTERVAL_COUNT } from '../../../models/chart/viewport';
 import type { WaveformAnalysis } from '../../../models/chart/waveform';
 import type { Formatters } from '../../../models/formatters';
 import { MS_PER_SECOND } from '../../../models/time';
 import { formatAcceleration, formatSignificant, joinUnit, SYMBOLS } from './signalFormatters';
 
+/** Three or more revolutions at 1,500 rpm and above, in which single impacts stand apart. */
+const INITIAL_SPAN_MS = 120;
 const Y_HEADROOM = 1.1;
 const FLAT_SIGNAL_LIMIT_G = 0.1;
 /** In points. A fingertip covers many samples, and the extreme among them is the one aimed at. */
@@ -23,7 +25,7 @@ export function formatCrestFactor(format: Formatters, crestFactor: number | null
 }
 
 export function createWaveformModel(
-  { series, durationMs, rmsG, peakG, crestFactor }: WaveformAnalysis,
+  { series, durationMs, rmsG, peakG, peakIndex, crestFactor }: WaveformAnalysis,
   format: Formatters,
   t: TFunction<'charts'>,
 ): ChartModel {
@@ -40,6 +42,7 @@ export function createWaveformModel(
       bounds: { min: 0, max: durationMs },
       minSpan: MIN_VISIBLE_INTERVAL_COUNT * sampleIntervalMs,
     },
+    initialViewport: centerViewport(getPoint(series, peakIndex).x, INITIAL_SPAN_MS),
     xAxis: {
       title: t('waveform.xAxis'),
       generateTicks: createLinearTickGenerator(format.formatCompactNumber),
