@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createMember, type Member } from '../../../test/support/members.js';
+import { holdTableLock } from '../../../test/support/tableLock.js';
 import { useTestServer } from '../../../test/support/testServer.js';
 import type { Language } from '../../localization/translator.js';
 import { createUser, deactivateUser } from '../account/administration.js';
@@ -62,6 +63,18 @@ describe('POST /auth/login', () => {
     await deactivateUser(server.db, email, server.clock.now());
 
     expect((await logIn(email, password)).body).toMatchObject({ code: 'invalid_credentials' });
+  });
+
+  it('refuses a user who is deactivated during the request', async () => {
+    const { email, password } = await createMember(server);
+    const lock = await holdTableLock(server, 'rate_limits');
+    const response = logIn(email, password);
+    await lock.waitForBlockedQuery();
+
+    await deactivateUser(server.db, email, server.clock.now());
+    await lock.release();
+
+    expect((await response).body).toMatchObject({ code: 'invalid_credentials' });
   });
 
   it('stores the password as an Argon2id hash', async () => {

@@ -12,15 +12,18 @@ export async function logIn(
   { email, password, language }: Credentials,
   ipAddress: string,
 ): Promise<LoginResult> {
-  // Counted before the check, so that concurrent attempts cannot exceed a limit.
+  const user = await findActiveUserByEmail(db, email);
+
+  // The key changes with the password, so a reset ends the lockout of a user who forgot it.
+  const accountKey = `${email} ${user?.passwordHash ?? ''}`;
   const counters: RateLimitCounter[] = [
-    { limit: 'loginByAccountAndAddress', key: `${email} ${ipAddress}` },
+    { limit: 'loginByAccountAndAddress', key: `${accountKey} ${ipAddress}` },
     { limit: 'loginByAddress', key: ipAddress },
-    { limit: 'loginByAccount', key: email },
+    { limit: 'loginByAccount', key: accountKey },
   ];
+  // Counted before the check, so that concurrent attempts cannot exceed a limit.
   await consumeAttempt(pool, counters);
 
-  const user = await findActiveUserByEmail(db, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash);
   if (!user || !isPasswordCorrect) {
     throw createInvalidCredentialsError();
@@ -28,12 +31,13 @@ export async function logIn(
   await refundAttempt(pool, counters);
 
   return runInTransaction(db, async (transaction) => {
-    // A password reset may have committed while the old password was being verified.
+    // A password reset or a deactivation may have committed while the password was being verified.
     const { hasChosenLanguage } = await transaction
       .selectFrom('users')
       .select('hasChosenLanguage')
       .where('id', '=', user.id)
       .where('passwordHash', '=', user.passwordHash)
+      .where('deactivatedAt', 'is', null)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createInvalidCredentialsError);
     if (language && !hasChosenLanguage) {

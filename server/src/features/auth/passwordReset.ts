@@ -1,9 +1,9 @@
 import { addHours } from 'date-fns';
 import { runInTransaction, type Database } from '../../database/database.js';
+import { enqueuePasswordResetMail } from '../../mail/passwordResetMail.js';
 import { generateSecret, hashSecret } from '../../secrets.js';
 import type { Services } from '../../services.js';
 import { findActiveUserByEmail } from '../account/users.js';
-import { enqueuePasswordResetMail } from '../../mail/passwordResetMail.js';
 import { hashPassword } from './passwords.js';
 import { consumeAttempt } from './rateLimits.js';
 import { revokeUserSessions } from './sessions.js';
@@ -45,12 +45,11 @@ export function findUserByResetToken(db: Database, token: string, now: Date) {
 }
 
 /** Sets the password and signs the user out everywhere. Returns false if `token` is invalid. */
-export async function resetPassword(
+export function resetPassword(
   db: Database,
   { token, password }: { token: string; password: string },
   now: Date,
 ): Promise<boolean> {
-  const passwordHash = await hashPassword(password);
   return runInTransaction(db, async (transaction) => {
     const user = await selectUserByResetToken(transaction, token, now)
       .forUpdate('passwordResetTokens')
@@ -58,6 +57,8 @@ export async function resetPassword(
     if (!user) {
       return false;
     }
+    // Hashed after the check, because this route has no rate limit and Argon2 is expensive.
+    const passwordHash = await hashPassword(password);
     await transaction
       .updateTable('users')
       .set({ passwordHash })

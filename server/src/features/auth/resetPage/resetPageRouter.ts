@@ -21,7 +21,7 @@ const submissionSchema = z.object({
   confirmation: fieldSchema,
 });
 
-/** The HTML page behind the link in the password reset e-mail. Opening it does not use the link up. */
+/** The HTML page behind the link in the password reset e-mail. A GET keeps the link valid. */
 export function createResetPageRouter({ db, clock }: Services) {
   const router = express.Router({ strict: true });
 
