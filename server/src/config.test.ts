@@ -22,6 +22,10 @@ describe('parseConfig', () => {
     );
   });
 
+  it.each(['true', 'loopback, proxy.example'])('names TRUST_PROXY when it is %s', (value) => {
+    expect(() => parseConfig({ ...environment, TRUST_PROXY: value })).toThrow('TRUST_PROXY');
+  });
+
   it('treats an empty variable as unset', () => {
     expect(parseConfig({ ...environment, WEB_APP_URL: '' }).webAppUrl).toBeNull();
   });

@@ -8,6 +8,21 @@ const secretSchema = z.string().min(MIN_SECRET_LENGTH);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((entry) => proxyAddressSchema.safeParse(entry.trim()).success),
+    'Expected a hop count, or a comma-separated list of addresses and subnets',
+  );
+const trustProxySchema = z.union([z.coerce.number().int().min(0), proxyListSchema]);
+
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
@@ -18,8 +33,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: httpUrlSchema,
   WEB_APP_URL: httpUrlSchema.optional(),
-  // A hop count, or a comma-separated list of addresses and subnets.
-  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).default('loopback'),
+  TRUST_PROXY: trustProxySchema.default('loopback'),
   JWT_SECRET: secretSchema,
   SETUP_NETWORK_SECRET: secretSchema,
   ACCESS_TOKEN_TTL_SECONDS: positiveIntegerSchema.default(900),

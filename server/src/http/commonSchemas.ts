@@ -19,5 +19,12 @@ export const textSchema = z
   );
 
 const MAX_NAME_LENGTH = 60;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Control}\p{Default_Ignorable_Code_Point}]/u;
 
-export const nameSchema = textSchema.trim().min(1).max(MAX_NAME_LENGTH);
+/** Normalised first, so that a letter with a combining accent counts as one character. */
+export const nameSchema = textSchema
+  .normalize('NFC')
+  .trim()
+  .min(1, { abort: true })
+  .max(MAX_NAME_LENGTH)
+  .refine((name) => VISIBLE_CHARACTER_PATTERN.test(name), 'Must contain a visible character');
