@@ -1,22 +1,12 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type CronItem, type Runner } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 import type { Services } from '../services.js';
-import { deleteExpiredRecords } from './expiredRecords.js';
-import { createMonitoringTasks, MONITORING_CRON_ITEMS } from './monitoringJobs.js';
+import { createTasks, CRON_ITEMS } from './tasks.js';
 
 const CONCURRENCY = 2;
 const RESTART_DELAY_MS = 2000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
-
-const CRON_ITEMS: CronItem[] = [
-  ...MONITORING_CRON_ITEMS,
-  {
-    task: 'deleteExpiredRecords',
-    match: '47 * * * *',
-    options: { maxAttempts: 1, backfillPeriod: 0 },
-  },
-];
 
 /**
  * Runs queued and scheduled jobs. With several processes, each job runs in one of them. `stop`
@@ -51,7 +41,7 @@ async function runUntilAborted(services: Services, signal: AbortSignal) {
 }
 
 function startRunner(services: Services): Promise<Runner> {
-  const { pool, db, clock, logger } = services;
+  const { pool, logger } = services;
   return run({
     pgPool: pool,
     concurrency: CONCURRENCY,
@@ -59,9 +49,6 @@ function startRunner(services: Services): Promise<Runner> {
     // The metadata of an entry is dropped: it includes the job's payload, which can hold a secret.
     logger: new Logger(() => (level, message) => logger[PINO_LEVELS[level]](message)),
     parsedCronItems: parseCronItems(CRON_ITEMS),
-    taskList: {
-      ...createMonitoringTasks(services),
-      deleteExpiredRecords: () => deleteExpiredRecords(db, clock.now()),
-    },
+    taskList: createTasks(services),
   });
 }

@@ -3,8 +3,8 @@ import { createMotor } from '../support/assets.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { createMember } from '../support/members.js';
 import { spawnServerProcess } from '../support/serverProcess.js';
+import { holdTableLock } from '../support/tableLock.js';
 import { useTestServer } from '../support/testServer.js';
-import { holdTableLock } from './tableLock.js';
 
 const server = await useTestServer();
 

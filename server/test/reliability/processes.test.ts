@@ -6,9 +6,9 @@ import { getSuccessBody, type ApiClient } from '../support/apiClient.js';
 import { sendReadings } from '../support/assets.js';
 import { createMember, type Member } from '../support/members.js';
 import { spawnServerProcess } from '../support/serverProcess.js';
+import { holdTableLock } from '../support/tableLock.js';
 import { useTestServer } from '../support/testServer.js';
 import { createLearnedMotor, LEARNING_HOURS, listHourlyTimes } from './populatedOrganisation.js';
-import { holdTableLock } from './tableLock.js';
 
 const server = await useTestServer();
 

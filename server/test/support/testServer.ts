@@ -4,7 +4,7 @@ import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/database.js';
 import { createApp } from '../../src/http/app.js';
 import { listen } from '../../src/http/listen.js';
-import { createMonitoringTasks } from '../../src/jobs/monitoringJobs.js';
+import { createTasks } from '../../src/jobs/tasks.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mail/mailer.js';
 import { createServices } from '../../src/services.js';
@@ -51,10 +51,9 @@ export async function useTestServer(environmentOverrides: Record<string, string>
     await pool.query(
       'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
     );
-    const taskList = createMonitoringTasks(services);
     await runOnce({
       pgPool: pool,
-      taskList,
+      taskList: createTasks(services),
       noHandleSignals: true,
       logger: new Logger(() => () => {}),
     });

@@ -1,5 +1,5 @@
 import { onTestFinished, vi } from 'vitest';
-import type { TestServer } from '../support/testServer.js';
+import type { TestServer } from './testServer.js';
 
 const BLOCKED_QUERY_TIMEOUT_MS = 30_000;
 

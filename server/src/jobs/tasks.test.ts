@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { START_TIME } from '../../test/support/fakeClock.js';
+import { createMember } from '../../test/support/members.js';
 import { createPredictiveMotor, registerPhone } from '../../test/support/monitoredMotor.js';
 import { FAULT, getTimeAtHour, repeatValue } from '../../test/support/monitoringBuilders.js';
 import { useTestServer } from '../../test/support/testServer.js';
-import { MONITORING_CRON_ITEMS } from './monitoringJobs.js';
+import { CRON_ITEMS } from './tasks.js';
 
 const server = await useTestServer({ CAPTURE_RETENTION_DAYS: '5' });
 
 async function runScheduledJobs(): Promise<void> {
-  for (const { task } of MONITORING_CRON_ITEMS) {
+  for (const { task } of CRON_ITEMS) {
     await sql`select from graphile_worker.add_job(${task})`.execute(server.db);
   }
   await server.runJobs();
@@ -56,4 +57,13 @@ it('schedules the deletion of expired push messages', async () => {
   await runScheduledJobs();
 
   expect(await phone.receiveMessages()).toEqual([]);
+});
+
+it('schedules the deletion of expired records', async () => {
+  await createMember(server);
+  server.clock.advance({ years: 1 });
+
+  await runScheduledJobs();
+
+  expect(await server.db.selectFrom('sessions').select('id').execute()).toEqual([]);
 });
