@@ -84,3 +84,21 @@ test('a sensor resumes at each step after the app is killed', async ({ app, page
   await wizard.confirmMount();
   await expect(app.getText('Make-up pump is learning')).toBeVisible();
 });
+
+test('the facility password is sent to the sensor only', async ({ page, wizard }) => {
+  const requestsWithPassword: string[] = [];
+  page.on('request', (request) => {
+    const content = JSON.stringify([request.url(), request.headers(), request.postData()]);
+    if (content.includes(FACILITY_NETWORKS.plant.password)) {
+      requestsWithPassword.push(request.url());
+    }
+  });
+
+  await wizard.openScan();
+  await wizard.scanNewSensor();
+  await wizard.sendNetwork();
+  await wizard.saveNewMotor('Make-up pump');
+  await wizard.confirmMount();
+
+  expect(requestsWithPassword).toEqual([expect.stringMatching(/\/sensor\/provision$/)]);
+});

@@ -48,6 +48,16 @@ describe('a new motor', () => {
     expect(await findHeading('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('is discarded and the step skipped once the prompt is confirmed', async () => {
+    await openMotorStep();
+    await fillField('Name', 'Make-up pump');
+    await pressButton('Skip for now');
+
+    await pressDialogButton('Discard');
+
+    expect(await screen.findByText('Progress saved')).toBeOnTheScreen();
+  });
+
   it('can be created, linked and mounted offline', async () => {
     const { organisation, phone, serial } = await openMotorStep();
     await phone.connectivity.setOnline(false);
@@ -137,6 +147,25 @@ describe('the Mount step', () => {
 
     await screen.findByText(`Finish ${serial} later from Sensors.`);
     expect(await fetchSensor(organisation, serial)).toMatchObject({ commissionStep: 'mount' });
+  });
+
+  it('moves on when a colleague has confirmed the mount', async () => {
+    const { organisation, phone, serial } = await openMountStep();
+
+    await organisation.technicianApi.post(`/sensors/${serial}/mount`);
+    await phone.connectivity.setOnline(true);
+
+    expect(await findHeading('Make-up pump is learning')).toBeOnTheScreen();
+  });
+
+  it('leads back to the choice when a colleague deletes the motor', async () => {
+    const { organisation, phone } = await openMountStep();
+
+    await organisation.technicianApi.delete(`/motors/${organisation.getMotorId('Make-up pump')}`);
+    await phone.connectivity.setOnline(true);
+    await pressButton('Choose a motor');
+
+    expect(await findHeading('Which motor is it for?')).toBeOnTheScreen();
   });
 
   it('closes on Android back and says where to resume', async () => {

@@ -147,6 +147,18 @@ describe('the timeout', () => {
     expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
   });
 
+  it('is resolved by Retry once the network gives the sensor an address', async () => {
+    const { serial } = await openWifiStep('no_ip_address');
+    await sendNetwork(PLANT_NETWORK);
+    await skipTimeoutAt(WAITING_LABEL);
+    await screen.findByText('Plant-IoT gave it no IP address');
+
+    await control.setSensorFailure(serial, null);
+    await pressButton('Retry');
+
+    expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
+  });
+
   it('is resolved by Retry without a join when the sensor was only slow', async () => {
     const { organisation, phone, serial } = await openWifiStep('slow');
     await sendNetwork(PLANT_NETWORK);

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import type { Motor, Sensor } from '../../stores/api/generatedApi';
 import { useMotor } from '../../stores/motors/hooks';
+import { useSensor } from '../../stores/sensors/hooks';
 import { DataPlaceholder } from '../shared/DataPlaceholder';
 import type { WizardNavigation } from './wizardRoutes';
 
@@ -20,10 +21,17 @@ export function LinkedMotorLoader({ sensor, children }: { sensor: Sensor; childr
 
 function MotorLoader(props: { motorId: string; sensorId: string; renderMotor: RenderMotor }) {
   const motor = useMotor(props.motorId);
-  if (motor.isDeleted) {
-    return <UnlinkedState sensorId={props.sensorId} />;
+  const { refresh: refreshSensor } = useSensor(props.sensorId);
+
+  // The Motor step accepts the sensor only once its own record shows that the link is gone.
+  useEffect(() => {
+    if (motor.isDeleted) refreshSensor();
+  }, [motor.isDeleted, refreshSensor]);
+
+  if (motor.data) {
+    return props.renderMotor(motor.data);
   }
-  return motor.data ? props.renderMotor(motor.data) : <DataPlaceholder sources={[motor]} />;
+  return <DataPlaceholder sources={motor.isDeleted ? [] : [motor]} />;
 }
 
 function UnlinkedState({ sensorId }: { sensorId: string }) {

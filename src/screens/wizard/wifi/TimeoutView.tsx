@@ -21,6 +21,8 @@ interface TimeoutViewProps {
   /** The SSID that was sent, which stays as it is while the user corrects the form. */
   ssid: string;
   form: NetworkForm;
+  /** Resends the credentials unchanged. */
+  onRetry: () => void;
   onChooseNetwork: () => void;
 }
 
@@ -29,13 +31,14 @@ function canCredentialsBeWrong(cause: TimeoutCause, isSsidTyped: boolean): boole
   return cause !== 'no_ip_address' && cause !== 'server_unreachable';
 }
 
-export function TimeoutView({ cause, ssid, form, onChooseNetwork }: TimeoutViewProps) {
+export function TimeoutView({ cause, ssid, form, onRetry, onChooseNetwork }: TimeoutViewProps) {
   const { t } = useTranslation(['wizard', 'common']);
   const { colors } = useTheme();
   const { apiUrl } = useServices();
   const isShortScreen = useIsShortScreen();
   const causeTitle = t(`wifi.timeout.causes.${cause}.title`, { ssid });
   const isReportedBySensor = cause !== 'checking' && cause !== 'unknown';
+  const isEditable = canCredentialsBeWrong(cause, form.values.isHidden);
   useAnnouncement(cause === 'checking' ? undefined : causeTitle);
 
   return (
@@ -62,12 +65,13 @@ export function TimeoutView({ cause, ssid, form, onChooseNetwork }: TimeoutViewP
             </Text>
           </View>
         </Card>
-        {canCredentialsBeWrong(cause, form.values.isHidden) && (
-          <CredentialFields form={form} isCorrection />
-        )}
+        {isEditable && <CredentialFields form={form} isCorrection />}
       </ScrollContent>
       <ActionBar>
-        <Button label={t('common:actions.retry')} onPress={form.submitForm} />
+        <Button
+          label={t('common:actions.retry')}
+          onPress={isEditable ? form.submitForm : onRetry}
+        />
         <Button label={t('wifi.chooseAnother')} variant="text" onPress={onChooseNetwork} />
       </ActionBar>
     </>

@@ -60,6 +60,7 @@ export function WifiPhaseView({ sensor, rememberedNetwork, setup }: WifiPhaseVie
           cause={state.cause}
           ssid={attemptedSsid}
           form={form}
+          onRetry={setup.retrySetup}
           onChooseNetwork={chooseNetwork}
         />
       );
