@@ -18,7 +18,7 @@ async function startProcessBehindProxy() {
 }
 
 describe('during a database outage, the server', () => {
-  it('answers 503, never 401, and stays reachable', async () => {
+  it('answers 503, never 401', async () => {
     const { proxy, member } = await startProcessBehindProxy();
     const { api, email, password, refreshToken } = member;
 
@@ -29,7 +29,14 @@ describe('during a database outage, the server', () => {
     expect(await api.get('/motors')).toMatchObject(unavailable);
     expect(await api.post('/auth/refresh', { refreshToken })).toMatchObject(unavailable);
     expect(await api.post('/auth/login', { email, password })).toMatchObject(unavailable);
-    expect((await api.send('head', '/reachability')).status).toBe(204);
+  });
+
+  it('stays reachable', async () => {
+    const { proxy, member } = await startProcessBehindProxy();
+
+    proxy.disconnect();
+
+    expect((await member.api.send('head', '/reachability')).status).toBe(204);
   });
 
   it('rolls back an interrupted write, so that its retry applies once', async () => {

@@ -126,13 +126,21 @@ describe("the phone's language at sign-in", () => {
 });
 
 describe('the sign-in rate limit', () => {
-  it('refuses even the right password after too many failures, and says when to retry', async () => {
+  it('refuses even the right password after too many failures', async () => {
     const { email, password } = await createMember(server);
     await failLogins(email, ATTEMPT_LIMIT);
 
     const response = await logIn(email, password);
 
     expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+  });
+
+  it('says when to retry', async () => {
+    const { email, password } = await createMember(server);
+    await failLogins(email, ATTEMPT_LIMIT);
+
+    const response = await logIn(email, password);
+
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 

@@ -128,12 +128,19 @@ describe('the password reset page', () => {
     expect(text).toContain('This link no longer works');
   });
 
-  it('marks a short password, and keeps the link valid', async () => {
+  it('marks a short password', async () => {
     const link = await receiveResetLink(await createMember(server));
 
     const { text } = await submitForm(link, 'short');
 
     expect(text).toMatch(/id="password"[^>]*aria-invalid/);
+  });
+
+  it('keeps the link valid after a refused password', async () => {
+    const link = await receiveResetLink(await createMember(server));
+
+    await submitForm(link, 'short');
+
     expect((await openPage(link)).status).toBe(200);
   });
 
