@@ -3,7 +3,7 @@ import { escalateUnacknowledgedFaults } from '../features/alerts/faultEscalation
 import { deleteExpiredCaptures } from '../features/captures/captureQueries.js';
 import { raiseOfflineAlerts } from '../features/health/offlineCheck.js';
 import { deleteExpiredPushMessages } from '../features/notifications/pushQueue.js';
-import { SEND_MAIL_TASK, sendQueuedMail } from '../mail/mailQueue.js';
+import { rescheduleDelayedMail, SEND_MAIL_TASK, sendQueuedMail } from '../mail/mailQueue.js';
 import type { Services } from '../services.js';
 import { deleteExpiredRecords } from './expiredRecords.js';
 
@@ -13,6 +13,7 @@ const EVERY_HOUR = '17 * * * *';
 export const CRON_ITEMS = [
   createCronItem('raiseOfflineAlerts', EVERY_MINUTE),
   createCronItem('escalateUnacknowledgedFaults', EVERY_MINUTE),
+  createCronItem('rescheduleDelayedMail', EVERY_MINUTE),
   createCronItem('deleteExpiredCaptures', EVERY_HOUR),
   createCronItem('deleteExpiredPushMessages', EVERY_HOUR),
   createCronItem('deleteExpiredRecords', EVERY_HOUR),
@@ -22,6 +23,8 @@ export const CRON_ITEMS = [
 export function createTasks({ db, clock, config, mailer }: Services) {
   return {
     [SEND_MAIL_TASK]: (payload: unknown) => sendQueuedMail(mailer, payload),
+    // The job queue runs on the system clock, not on domain time.
+    rescheduleDelayedMail: () => rescheduleDelayedMail(db, new Date()),
     raiseOfflineAlerts: () => raiseOfflineAlerts(db, clock.now()),
     escalateUnacknowledgedFaults: () => escalateUnacknowledgedFaults(db, clock.now()),
     deleteExpiredCaptures: () =>

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
 
 interface SmtpSink {
   url: string;
@@ -39,5 +40,16 @@ export async function startSmtpSink(): Promise<SmtpSink> {
       isAvailable = value;
     },
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+}
+
+/** Accepts connections on loopback and never answers, until the current test ends. */
+export async function startUnresponsiveSmtpServer() {
+  const tcpServer = createServer((socket) => socket.on('error', () => socket.destroy()));
+  onTestFinished(() => void tcpServer.close());
+  await once(tcpServer.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `smtp://127.0.0.1:${(tcpServer.address() as AddressInfo).port}`,
+    connected: once(tcpServer, 'connection'),
   };
 }
