@@ -1,3 +1,4 @@
+import { removeRoundingError } from '../learning/decimalRounding.js';
 import {
   findReferenceMode,
   isRunning,
@@ -21,8 +22,8 @@ export interface VibrationLimits {
 export function getModeLimits({ baselineMmS }: OperatingMode): VibrationLimits {
   return {
     baselineMmS,
-    warningMmS: baselineMmS * WARNING_BASELINE_RATIO,
-    faultMmS: baselineMmS * FAULT_BASELINE_RATIO,
+    warningMmS: removeRoundingError(baselineMmS * WARNING_BASELINE_RATIO),
+    faultMmS: removeRoundingError(baselineMmS * FAULT_BASELINE_RATIO),
   };
 }
 

@@ -78,6 +78,20 @@ describe('status', () => {
 
     expect(getMotorStatus(state)).toBe(expected);
   });
+
+  it.each([
+    { baselineMmS: 1.2, vibRmsMmS: 1.8, expected: 'normal' },
+    { baselineMmS: 1.14, vibRmsMmS: 2.85, expected: 'warning' },
+  ])(
+    'is $expected at $vibRmsMmS mm/s, a threshold of the baseline $baselineMmS',
+    ({ baselineMmS, vibRmsMmS, expected }) => {
+      const initialState = buildPredictiveState({ modes: [buildMode({ baselineMmS })] });
+
+      const { state } = evaluateHourlyReadings(initialState, [{ vibRmsMmS }]);
+
+      expect(getMotorStatus(state)).toBe(expected);
+    },
+  );
 });
 
 describe('alerts', () => {

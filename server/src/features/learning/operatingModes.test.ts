@@ -26,6 +26,15 @@ describe('findMatchingMode', () => {
     expect(findMatchingMode([mode], point)).toBe(expected);
   });
 
+  it.each([
+    { rpm: 1551.9, loadPct: 60.4 },
+    { rpm: 1478, loadPct: 75.4 },
+  ])('includes a decimal tolerance limit, at $rpm rpm and load $loadPct', (point) => {
+    const decimalMode = buildMode({ rpm: 1478, loadPct: 60.4 });
+
+    expect(findMatchingMode([decimalMode], point)).toBe(decimalMode);
+  });
+
   it('prefers the nearer of two overlapping modes', () => {
     const nearerMode = buildMode({ rpm: 1000, loadPct: 80 });
 

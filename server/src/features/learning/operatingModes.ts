@@ -1,3 +1,5 @@
+import { removeRoundingError } from './decimalRounding.js';
+
 export const MIN_RUNNING_RPM = 50;
 const MODE_SPEED_TOLERANCE_RATIO = 0.05;
 const MODE_LOAD_TOLERANCE_PCT = 15;
@@ -28,8 +30,8 @@ export function isRunning({ rpm }: { rpm: number }): boolean {
 
 function isWithinTolerance(point: OperatingPoint, centre: OperatingPoint): boolean {
   return (
-    Math.abs(point.rpm - centre.rpm) <= centre.rpm * MODE_SPEED_TOLERANCE_RATIO &&
-    Math.abs(point.loadPct - centre.loadPct) <= MODE_LOAD_TOLERANCE_PCT
+    removeRoundingError(Math.abs(point.rpm / centre.rpm - 1)) <= MODE_SPEED_TOLERANCE_RATIO &&
+    removeRoundingError(Math.abs(point.loadPct - centre.loadPct)) <= MODE_LOAD_TOLERANCE_PCT
   );
 }
 
