@@ -46,6 +46,10 @@ export async function applyTransition(
   transition: Transition,
   now: Date,
 ): Promise<void> {
+  // A rule that changes nothing returns the same object. A write would still change `updatedAt`.
+  if (transition.state === motor.state) {
+    return;
+  }
   await buildStateUpdate(db, motor, transition.state, now).execute();
   await recordEvents(db, motor, transition.events, now);
 }

@@ -53,6 +53,14 @@ describe('repair', () => {
     expect((await motor.sendReport()).body.sampleIntervalMin).toBe(60);
   });
 
+  it('changes nothing when the request is repeated', async () => {
+    const motor = await createLearningMotor(server);
+    const { body } = await motor.setRepairMode(true);
+    server.clock.advance({ minutes: 1 });
+
+    expect((await motor.setRepairMode(true)).body).toEqual(body);
+  });
+
   it('is refused for a motor without a mounted sensor', async () => {
     const member = await createMember(server);
     const { motorId } = await createLinkedMotor(member);

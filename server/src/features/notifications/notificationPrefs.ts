@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.js';
+import { ApiError } from '../../http/apiError.js';
 import type { SessionUser } from '../auth/userAuthentication.js';
 import type {
   NotificationPrefs,
@@ -36,7 +38,16 @@ export async function getNotificationPrefs(
 }
 
 async function savePushToken(db: Database, sessionId: string, token: string) {
-  // A phone that signs in again takes its token along. The old session's messages are dropped.
+  // These locks keep a sign-out, or another session with `token`, from making the insert fail.
+  await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'The session was revoked'));
+  await sql`select pg_advisory_xact_lock(hashtext(${token}))`.execute(db);
+
+  // A phone that signs in again keeps its token. The old session's messages are dropped.
   await db
     .deleteFrom('pushSubscriptions')
     .where('token', '=', token)
