@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, textSchema, timestampSchema } from '../../http/commonSchemas.js';
 import { motorConditionSchema } from '../health/conditionSchemas.js';
+import { measurementsSchema } from '../readings/readingSchemas.js';
 
 const RATED_POWER_KW = { min: 0.1, max: 5000 };
 const RATED_RPM = { min: 100, max: 10_000 };
@@ -38,17 +39,7 @@ export const motorCreateSchema = editableFieldsSchema
 
 export const motorUpdateSchema = editableFieldsSchema.partial().meta({ id: 'MotorUpdate' });
 
-const latestReadingSchema = z
-  .object({
-    takenAt: timestampSchema,
-    vibRmsMmS: z.number(),
-    tempC: z.number(),
-    rpm: z.number(),
-    loadPct: z.number(),
-    runHoursH: z.number(),
-    running: z.boolean(),
-  })
-  .meta({ id: 'LatestReading' });
+const latestReadingSchema = measurementsSchema.meta({ id: 'LatestReading' });
 
 export const motorSensorSchema = z
   .object({

@@ -9,17 +9,21 @@ export const rangeQuerySchema = z.object({
   days: z.coerce.number().int().min(1).max(MAX_RANGE_DAYS).default(DEFAULT_RANGE_DAYS),
 });
 
+export const measurementsSchema = z.object({
+  takenAt: timestampSchema,
+  vibRmsMmS: z.number(),
+  tempC: z.number(),
+  rpm: z.number(),
+  loadPct: z.number(),
+  runHoursH: z.number(),
+  running: z.boolean(),
+});
+
 export const readingSchema = z
   .object({
     id: z.string(),
     motorId: z.uuid(),
-    takenAt: timestampSchema,
-    vibRmsMmS: z.number(),
-    tempC: z.number(),
-    rpm: z.number(),
-    loadPct: z.number(),
-    runHoursH: z.number(),
-    running: z.boolean(),
+    ...measurementsSchema.shape,
     baselineMmS: z.number().nullable(),
     warningMmS: z.number().nullable(),
     faultMmS: z.number().nullable(),
