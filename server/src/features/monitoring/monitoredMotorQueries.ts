@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database.js';
 import type { Motors } from '../../database/generatedSchema.js';
+import { type DatabaseAccess, executePreparedQuery } from '../../database/preparedQuery.js';
 import { createNotFoundError } from '../../http/apiError.js';
 import { HEALTH_BANDS } from '../health/healthBands.js';
 import type { SensorReference } from '../sensors/sensorSchemas.js';
@@ -60,12 +61,12 @@ function selectMotor(db: Database, id: string) {
 }
 
 /** Finds the mounted sensor whose confirmed key is `keyHash`, and its motor. Takes no lock. */
-export async function findMountedSensor(db: Database, keyHash: string) {
-  const row = await selectMotors(db)
+export async function findMountedSensor({ db, pool }: DatabaseAccess, keyHash: string) {
+  const query = selectMotors(db)
     .innerJoin('sensors', 'sensors.motorId', 'motors.id')
     .select(['sensors.id as serial', 'sensors.mountedAt'])
-    .where('sensors.keyHash', '=', keyHash)
-    .executeTakeFirst();
+    .where('sensors.keyHash', '=', keyHash);
+  const [row] = await executePreparedQuery(pool, query.compile());
   if (!row?.mountedAt) {
     return undefined;
   }
@@ -109,6 +110,25 @@ export async function lockSensorWithMotor(db: Database, { orgId, id }: SensorRef
   );
 }
 
+function toStateColumns(state: MonitoringState) {
+  return {
+    ...state,
+    modes: JSON.stringify(state.modes),
+    status: getMotorStatus(state),
+    statusAfterRepair: state.repairStartedAt && getStatusOutsideRepair(state),
+  };
+}
+
+/** A report changes few of the columns, and the cost of a statement grows with their number. */
+function getChangedColumns(previousState: MonitoringState, state: MonitoringState) {
+  const previousColumns: Record<string, unknown> = toStateColumns(previousState);
+  return Object.fromEntries(
+    Object.entries(toStateColumns(state)).filter(
+      ([name, value]) => value !== previousColumns[name],
+    ),
+  );
+}
+
 /** Matches no row if the motor's state has been written since `motor` was read. */
 export function buildStateUpdate(
   db: Database,
@@ -118,14 +138,8 @@ export function buildStateUpdate(
 ) {
   return db
     .updateTable('motors')
-    .set({
-      ...state,
-      stateVersion: motor.stateVersion + 1,
-      modes: JSON.stringify(state.modes),
-      status: getMotorStatus(state),
-      statusAfterRepair: state.repairStartedAt && getStatusOutsideRepair(state),
-      updatedAt: now,
-    })
+    .set(getChangedColumns(motor.state, state))
+    .set({ stateVersion: motor.stateVersion + 1, updatedAt: now })
     .where('id', '=', motor.id)
     .where('stateVersion', '=', motor.stateVersion);
 }

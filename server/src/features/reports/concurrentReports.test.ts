@@ -11,7 +11,7 @@ const server = await useTestServer();
 
 /** Authenticates now. The returned function ingests one normal reading, taken 5 minutes ahead. */
 async function beginReport({ sensorKey }: TestMotor) {
-  const sensor = await findReportingSensor(server.db, hashSecret(sensorKey));
+  const sensor = await findReportingSensor(server.services, hashSecret(sensorKey));
   if (!sensor) {
     throw new Error('Expected sensorKey to be valid');
   }
@@ -19,7 +19,7 @@ async function beginReport({ sensorKey }: TestMotor) {
     const now = server.clock.now();
     const readings = [buildReading({ ...NORMAL, takenAt: addMinutes(now, 5) })];
     const report = { wifiSsid: 'Plant-IoT', rssiDbm: -58, batteryPct: 97, readings };
-    return ingestReport(server.db, { sensor, report, now });
+    return ingestReport(server.services, { sensor, report, now });
   };
 }
 

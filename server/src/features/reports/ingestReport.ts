@@ -1,4 +1,5 @@
 import { type Database, runInTransaction } from '../../database/database.js';
+import { type DatabaseAccess, executePreparedQuery } from '../../database/preparedQuery.js';
 import { ApiError } from '../../http/apiError.js';
 import { insertCapture } from '../captures/captureQueries.js';
 import { getSampleIntervalMin } from '../health/sensorHealth.js';
@@ -6,7 +7,7 @@ import { recordEvents } from '../monitoring/applyTransition.js';
 import { lockSensorWithMotor } from '../monitoring/monitoredMotorQueries.js';
 import { confirmProvisioning } from '../sensors/provisioning.js';
 import { evaluateReport, type ReportEvaluation } from './evaluateReport.js';
-import { buildSensorUpdate, type ReceivedReport, storeEvaluation } from './reportQueries.js';
+import { buildSensorUpdate, compileEvaluationWrite, type ReceivedReport } from './reportQueries.js';
 import type { SensorReportResult } from './reportSchemas.js';
 
 function createResult(
@@ -26,15 +27,17 @@ function createResult(
  * Most reports have no capture and cause no event. One statement stores such a report, unless the
  * motor has changed since authentication. Returns undefined if the report needs a transaction.
  */
-async function ingestOptimistically(db: Database, received: ReceivedReport) {
+async function ingestOptimistically({ db, pool }: DatabaseAccess, received: ReceivedReport) {
   const { sensor, report, now } = received;
   if (!sensor.mount || report.capture) {
     return undefined;
   }
   const evaluation = await evaluateReport(db, sensor.mount, report, now);
-  const isStored =
-    evaluation.events.length === 0 && (await storeEvaluation(db, received, evaluation));
-  return isStored ? createResult(received, evaluation) : undefined;
+  if (evaluation.events.length > 0) {
+    return undefined;
+  }
+  const rows = await executePreparedQuery(pool, compileEvaluationWrite(db, received, evaluation));
+  return rows.length > 0 ? createResult(received, evaluation) : undefined;
 }
 
 async function ingestWithLocks(transaction: Database, received: ReceivedReport) {
@@ -52,7 +55,7 @@ async function ingestWithLocks(transaction: Database, received: ReceivedReport) 
     return createResult(received);
   }
   const evaluation = await evaluateReport(transaction, { motor, mountedAt }, report, now);
-  await storeEvaluation(transaction, received, evaluation);
+  await transaction.executeQuery(compileEvaluationWrite(transaction, received, evaluation));
   await recordEvents(transaction, motor, evaluation.events, now);
   if (evaluation.capture) {
     await insertCapture(transaction, motor.id, evaluation.capture);
@@ -62,11 +65,11 @@ async function ingestWithLocks(transaction: Database, received: ReceivedReport) 
 
 /** Resolves after the commit. */
 export async function ingestReport(
-  db: Database,
+  { db, pool }: DatabaseAccess,
   received: ReceivedReport,
 ): Promise<SensorReportResult> {
   return (
-    (await ingestOptimistically(db, received)) ??
+    (await ingestOptimistically({ db, pool }, received)) ??
     runInTransaction(db, (transaction) => ingestWithLocks(transaction, received))
   );
 }

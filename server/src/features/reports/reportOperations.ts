@@ -10,14 +10,14 @@ export const reportOperations = [
     method: 'post',
     path: '/sensor-reports',
     summary: "Store and evaluate a sensor's measurements",
-    authentication: defineBearerAuthentication('sensorKey', (key, { db }) =>
-      findReportingSensor(db, hashSecret(key)),
+    authentication: defineBearerAuthentication('sensorKey', (key, services) =>
+      findReportingSensor(services, hashSecret(key)),
     ),
     body: sensorReportSchema,
     bodyLimitBytes: MAX_REPORT_BYTES,
     response: sensorReportResultSchema,
     errors: ['sensor_owned_elsewhere'],
-    handle: ({ principal: sensor, body: report, services: { db, clock } }) =>
-      ingestReport(db, { sensor, report, now: clock.now() }),
+    handle: ({ principal: sensor, body: report, services }) =>
+      ingestReport(services, { sensor, report, now: services.clock.now() }),
   }),
 ];

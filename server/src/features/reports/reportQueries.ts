@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { type CompiledQuery, sql } from 'kysely';
 import type { Database } from '../../database/database.js';
+import type { DatabaseAccess } from '../../database/preparedQuery.js';
 import { getSampleIntervalMin } from '../health/sensorHealth.js';
 import {
   buildStateUpdate,
@@ -24,11 +25,11 @@ export interface ReceivedReport {
 }
 
 export async function findReportingSensor(
-  db: Database,
+  { db, pool }: DatabaseAccess,
   keyHash: string,
 ): Promise<ReportingSensor | undefined> {
   const sensor =
-    (await findMountedSensor(db, keyHash)) ??
+    (await findMountedSensor({ db, pool }, keyHash)) ??
     (await db
       .selectFrom('sensors')
       .select(['orgId', 'id'])
@@ -56,16 +57,16 @@ export function buildSensorUpdate(
 }
 
 /**
- * Writes the sensor, the motor's state and the readings in one statement, in that lock order.
- * Returns false, with neither state nor readings written, if the key was revoked or the motor's
+ * One statement writes the sensor, the motor's state and the readings, in that lock order.
+ * It returns no row, with neither state nor readings written, if the key was revoked or the motor's
  * state has changed since it was read.
  */
-export async function storeEvaluation(
+export function compileEvaluationWrite(
   db: Database,
   received: ReceivedReport,
   { motor, state, readings }: ReportEvaluation,
-): Promise<boolean> {
-  const { rows } = await sql`
+): CompiledQuery {
+  return sql`
     with updated_sensor as (
       ${buildSensorUpdate(db, received, motor).returning('id')}
     ), updated_motor as (
@@ -82,6 +83,5 @@ export async function storeEvaluation(
       on conflict do nothing
     )
     select id from updated_motor
-  `.execute(db);
-  return rows.length > 0;
+  `.compile(db);
 }
