@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from '../../src/models/time';
+import { getServerUrl } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 const MOTOR_NAME = 'Tower fan 1';
@@ -52,6 +53,21 @@ test('a cached Normal motor turns to "No recent data" as the cache ages', async 
 
   await expect(app.getRow(`${MOTOR_NAME}, No recent data`)).toBeVisible();
   await expect(app.getButton('Normal: 0 motors')).toBeVisible();
+});
+
+test('the web-app note opens the address that the server names', async ({ app, page, t }) => {
+  const webAppUrl = `${getServerUrl('PREVIEW_URL')}/fonts.css`;
+  await page.route('**/api/me', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), webAppUrl } });
+  });
+  await app.openSignedIn({ motors: [{ name: MOTOR_NAME, state: 'no_sensor' }] });
+  await app.getRow(MOTOR_NAME).click();
+  const openedPage = page.context().waitForEvent('page');
+
+  await page.getByRole('link', { name: t('motorDetail:webApp.note') }).click();
+
+  await expect(await openedPage).toHaveURL(webAppUrl);
 });
 
 test('the add button opens the motor form', async ({ app, t }) => {

@@ -40,6 +40,17 @@ test('a refused save brings the invalid field into view', async ({ app, t }) => 
   await expect(app.getText(t('motorForm:errors.nameRequired'))).toBeInViewport();
 });
 
+test('a refused save shows the error of a field at the bottom edge', async ({ app, t }) => {
+  await app.openSignedIn({}, PHONE_OPTIONS);
+  await openNewMotorForm(app, t);
+  await app.getField(t('motorForm:fields.voltage')).fill('230/400');
+  await app.getField(t('motorForm:fields.name')).fill('Mixer 3');
+
+  await app.getButton(t('common:actions.save')).click();
+
+  await expect(app.getText(t('motorForm:errors.multipleValues'))).toBeInViewport({ ratio: 1 });
+});
+
 test('deleting a motor moves its sensor to Unpaired', async ({ app, t }) => {
   const organisation = await app.openSignedIn({ motors: [{ name: 'Tower fan 1' }] }, PHONE_OPTIONS);
   await openMotorEditor(app, t, 'Tower fan 1');

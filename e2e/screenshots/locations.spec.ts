@@ -1,8 +1,10 @@
 import type { OrganisationFixture } from '../../dev/control/fixtureSchema';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { INTERNAL_ERROR_RESPONSE } from '../support/internalErrorResponse';
 import type { Translate } from '../support/translate';
 
+const HIERARCHY_URL = '**/api/hierarchy';
 const COOLING = { location: 'Riverside', plant: 'Plant A', process: 'Cooling water' };
 
 const FIXTURE: OrganisationFixture = {
@@ -21,9 +23,13 @@ const FIXTURE: OrganisationFixture = {
   ],
 };
 
-async function openLocations(app: AppDriver, t: Translate) {
+async function navigateToLocations(app: AppDriver, t: Translate) {
   await app.openTab('settings');
   await app.getRow(t('settings:locations.subtitle')).click();
+}
+
+async function openLocations(app: AppDriver, t: Translate) {
+  await navigateToLocations(app, t);
   await app.getButton(t('locations:add.location')).waitFor();
 }
 
@@ -68,4 +74,20 @@ test('a plant added offline', async ({ app, t, captureScreen }) => {
   await app.getButton(t('common:actions.save')).click();
   await expect(app.getField(t('locations:name'))).toBeHidden();
   await captureScreen('locations-pending');
+});
+
+test('locations loading', async ({ app, page, t, captureScreen }) => {
+  await page.route(HIERARCHY_URL, () => undefined);
+  await app.openSignedIn();
+  await navigateToLocations(app, t);
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen('locations-loading');
+});
+
+test('locations that fail to load', async ({ app, page, t, captureScreen }) => {
+  await page.route(HIERARCHY_URL, (route) => route.fulfill(INTERNAL_ERROR_RESPONSE));
+  await app.openSignedIn();
+  await navigateToLocations(app, t);
+  await expect(app.getText(t('locations:loadFailed'))).toBeVisible();
+  await captureScreen('locations-error');
 });

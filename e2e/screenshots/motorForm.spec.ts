@@ -1,6 +1,11 @@
 import type { OrganisationFixture } from '../../dev/control/fixtureSchema';
+import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { INTERNAL_ERROR_RESPONSE } from '../support/internalErrorResponse';
 import { openMotorEditor, openNewMotorForm } from '../support/motorFormActions';
+import type { Translate } from '../support/translate';
+
+const HIERARCHY_URL = '**/api/hierarchy';
 
 const FIXTURE: OrganisationFixture = {
   motors: [
@@ -101,7 +106,7 @@ test('deleted by a colleague', async ({ app, t, captureScreen }) => {
   // Reconnecting refreshes the screen.
   await app.setOnline(false);
   await app.setOnline(true);
-  await expect(app.getText(t('motorForm:deleted.message'))).toBeVisible();
+  await expect(app.getText(t('motorDetail:deleted.message'))).toBeVisible();
   await captureScreen('motor-form-deleted');
 });
 
@@ -114,4 +119,26 @@ test('optional fields in the wizard', async ({ app, t, captureScreen }) => {
   await app.getField(t('motorForm:fields.ratedRpm')).fill('50');
   await app.getField(t('motorForm:fields.voltage')).click();
   await captureScreen('motor-form-in-wizard');
+});
+
+/** Opens the motor from its alert, because Motors lists nothing without the hierarchy. */
+async function openEditorFromAlert(app: AppDriver, t: Translate) {
+  await app.openSignedIn({ motors: [{ name: 'Tower fan 1', state: 'warning' }] });
+  await app.openTab('alerts');
+  await app.getRow('Tower fan 1').click();
+  await app.getButton(t('motorDetail:edit')).click();
+}
+
+test('form loading', async ({ app, page, t, captureScreen }) => {
+  await page.route(HIERARCHY_URL, () => undefined);
+  await openEditorFromAlert(app, t);
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen('motor-form-loading');
+});
+
+test('form that fails to load', async ({ app, page, t, captureScreen }) => {
+  await page.route(HIERARCHY_URL, (route) => route.fulfill(INTERNAL_ERROR_RESPONSE));
+  await openEditorFromAlert(app, t);
+  await expect(app.getText(t('motorDetail:loadFailed'))).toBeVisible();
+  await captureScreen('motor-form-error');
 });

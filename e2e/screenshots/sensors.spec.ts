@@ -1,4 +1,5 @@
 import type { OrganisationFixture } from '../../dev/control/fixtureSchema';
+import { MS_PER_DAY } from '../../src/models/time';
 import { expect, test } from '../support/fixtures';
 
 const SENSOR_LIST_URL = '**/api/sensors';
@@ -36,7 +37,7 @@ test('loading and failure', async ({ app, page, t, captureScreen }) => {
   await page.route(SENSOR_LIST_URL, (route) => route.abort());
   await app.restart();
   await app.openTab('sensors');
-  await expect(app.getText(t('common:loadFailed'))).toBeVisible();
+  await expect(app.getText(t('sensors:loadFailed'))).toBeVisible();
   await captureScreen('sensors-error');
 });
 
@@ -89,6 +90,17 @@ test('sensors that need attention', async ({ app, t, captureScreen }) => {
     .getButton(t('sensors:openDetails', { serial: organisation.unpairedSerials[1] }))
     .click();
   await captureScreen('sensor-not-set-up');
+});
+
+test('a sensor in an old cache', async ({ app, page, t, captureScreen }) => {
+  await page.clock.install();
+  const organisation = await app.openSignedIn({ motors: [{ name: 'Tower fan 1', ...COOLING }] });
+  await app.openTab('sensors');
+  await app.getRow(organisation.getSerial('Tower fan 1')).click();
+  await app.setOnline(false);
+  await page.clock.fastForward(MS_PER_DAY);
+  await expect(app.getText(t('sensors:notices.unknown.title'))).toBeVisible();
+  await captureScreen('sensor-old-cache');
 });
 
 test('a sensor that a colleague removed', async ({ app, t, captureScreen }) => {

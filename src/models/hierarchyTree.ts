@@ -1,4 +1,5 @@
 import type { HierarchyNode } from '../stores/api/generatedApi';
+import { groupBy } from './groupBy';
 import { compareNames, HIERARCHY_KINDS, type HierarchyIds } from './hierarchy';
 
 export interface HierarchyTreeRow {
@@ -22,16 +23,6 @@ function countMotorsByNodeId(motors: readonly HierarchyIds[]): Map<string | null
   return counts;
 }
 
-function groupByParentId(nodes: readonly HierarchyNode[]): Map<string | null, HierarchyNode[]> {
-  const groups = new Map<string | null, HierarchyNode[]>();
-  for (const node of nodes) {
-    const siblings = groups.get(node.parentId) ?? [];
-    siblings.push(node);
-    groups.set(node.parentId, siblings);
-  }
-  return groups;
-}
-
 function compareNodes(first: HierarchyNode, second: HierarchyNode): number {
   const kindOrder = HIERARCHY_KINDS.indexOf(first.kind) - HIERARCHY_KINDS.indexOf(second.kind);
   return kindOrder || compareNames(first, second);
@@ -43,7 +34,7 @@ export function buildHierarchyTreeRows(
   motors: readonly HierarchyIds[],
 ): HierarchyTreeRow[] {
   const motorCounts = countMotorsByNodeId(motors);
-  const childrenByParentId = groupByParentId([...nodes].sort(compareNodes));
+  const childrenByParentId = groupBy([...nodes].sort(compareNodes), (node) => node.parentId);
 
   function listSubtree(node: HierarchyNode, depth: number): Omit<HierarchyTreeRow, 'isLast'>[] {
     const children = childrenByParentId.get(node.id) ?? [];

@@ -1,4 +1,5 @@
 import type { Motor } from '../stores/api/generatedApi';
+import { getWifiState } from './wifiState';
 
 /** What the app displays for a motor: the server's status, or the reason why there is none. */
 export type MotorCondition = Motor['status'] | 'noRecentData' | 'notMounted' | 'noSensor';
@@ -21,16 +22,9 @@ export function compareConditions(first: MotorCondition, second: MotorCondition)
   return CONDITION_RANKS[first] - CONDITION_RANKS[second];
 }
 
-/**
- * Whether the motor's mounted sensor is overdue at `nowMs`. `sensor.online` is only as fresh as
- * the cache, so `sensor.onlineUntil` is checked too.
- */
-export function isSensorOverdue(motor: ConditionInput, nowMs: number): boolean {
-  const { sensor, learningStage } = motor;
-  if (sensor === null || learningStage === 'none') {
-    return false;
-  }
-  return !sensor.online || (sensor.onlineUntil !== null && Date.parse(sensor.onlineUntil) < nowMs);
+/** Whether the motor has a mounted sensor that is not known to be online at `nowMs`. */
+export function isSensorOverdue({ sensor, learningStage }: ConditionInput, nowMs: number): boolean {
+  return sensor !== null && learningStage !== 'none' && getWifiState(sensor, nowMs) !== 'online';
 }
 
 export function getMotorCondition(motor: ConditionInput, nowMs: number): MotorCondition {

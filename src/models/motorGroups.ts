@@ -1,7 +1,8 @@
 import type { HierarchyNode, Motor } from '../stores/api/generatedApi';
-import { findNode, indexHierarchyNodes } from './hierarchy';
+import { groupBy } from './groupBy';
+import { findNode, indexHierarchyNodes, type HierarchyIndex } from './hierarchy';
 import { compareConditions, getMotorCondition, type MotorCondition } from './motorCondition';
-import { normalizeForSearch } from './textSearch';
+import { foldText, normalizeForSearch } from './textSearch';
 
 interface SearchableMotor {
   motor: Motor;
@@ -28,6 +29,7 @@ export interface LocationGroup<Item = SearchableMotor> {
 
 const DIGIT_RUNS = /\d+/g;
 const PADDED_NUMBER_LENGTH = 10;
+const UNASSIGNED_KEY = 'unassigned';
 /** Sorts after every name. */
 const UNASSIGNED_SORT_KEY = '\uffff';
 
@@ -36,27 +38,54 @@ function padNumbers(text: string): string {
   return text.replace(DIGIT_RUNS, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
 }
 
-function getNodeSortKey(name: string | null): string {
-  return name === null ? UNASSIGNED_SORT_KEY : padNumbers(normalizeForSearch(name));
+function getSortKey(name: string | null): string {
+  return name === null ? UNASSIGNED_SORT_KEY : padNumbers(foldText(name));
 }
 
-function sortByKey<Item>(items: Item[], getSortKey: (item: Item) => string): Item[] {
+/** The tie-breaker keeps items of the same name in the same order on every refresh. */
+function sortByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+  getTieBreaker: (item: Item) => string,
+): Item[] {
   return items
-    .map((item) => ({ item, sortKey: getSortKey(item) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map((item) => ({ item, sortKey: getKey(item) }))
+    .sort((first, second) => {
+      if (first.sortKey !== second.sortKey) return first.sortKey < second.sortKey ? -1 : 1;
+      return getTieBreaker(first.item) < getTieBreaker(second.item) ? -1 : 1;
+    })
     .map(({ item }) => item);
 }
 
-function sortProcessGroups(groups: ProcessGroup[]): ProcessGroup[] {
-  const sortedGroups = sortByKey(
-    groups,
-    (group) => `${getNodeSortKey(group.plantName)}\n${getNodeSortKey(group.processName)}`,
+function listSearchableMotors(motors: readonly Motor[]): SearchableMotor[] {
+  return sortByKey(
+    motors,
+    ({ name }) => getSortKey(name),
+    ({ id }) => id,
+  ).map((motor) => ({ motor, searchText: normalizeForSearch(motor.name) }));
+}
+
+function groupByProcess(
+  motors: readonly Motor[],
+  locationKey: string,
+  nodesById: HierarchyIndex,
+): ProcessGroup[] {
+  // A process has one plant, so the lowest node identifies the group.
+  const motorsByNode = groupBy(
+    motors,
+    (motor) => findNode(motor.processId, nodesById) ?? findNode(motor.plantId, nodesById),
   );
-  return sortedGroups.map((group) => ({
-    ...group,
-    // The id keeps motors of the same name in the same order on every refresh.
-    motors: sortByKey(group.motors, (item) => `${padNumbers(item.searchText)}\n${item.motor.id}`),
+  const groups = Array.from(motorsByNode, ([node, groupedMotors]) => ({
+    key: `${locationKey}/${node?.id ?? UNASSIGNED_KEY}`,
+    plantName: findNode(groupedMotors[0].plantId, nodesById)?.name ?? null,
+    processName: node?.kind === 'process' ? node.name : null,
+    motors: listSearchableMotors(groupedMotors),
   }));
+  return sortByKey(
+    groups,
+    ({ plantName, processName }) => `${getSortKey(plantName)}\n${getSortKey(processName)}`,
+    ({ key }) => key,
+  );
 }
 
 /**
@@ -68,37 +97,16 @@ export function groupMotors(
   nodes: readonly HierarchyNode[],
 ): LocationGroup[] {
   const nodesById = indexHierarchyNodes(nodes);
-  const locationGroups = new Map<string, LocationGroup>();
-  const processGroups = new Map<string, ProcessGroup>();
-
-  for (const motor of motors) {
-    const location = findNode(motor.locationId, nodesById);
-    const plant = findNode(motor.plantId, nodesById);
-    const process = findNode(motor.processId, nodesById);
-    const locationKey = location?.id ?? 'unassigned';
-    const processKey = `${locationKey}/${plant?.id ?? ''}/${process?.id ?? ''}`;
-
-    let locationGroup = locationGroups.get(locationKey);
-    if (!locationGroup) {
-      locationGroup = { key: locationKey, locationName: location?.name ?? null, processGroups: [] };
-      locationGroups.set(locationKey, locationGroup);
-    }
-    let processGroup = processGroups.get(processKey);
-    if (!processGroup) {
-      processGroup = {
-        key: processKey,
-        plantName: plant?.name ?? null,
-        processName: process?.name ?? null,
-        motors: [],
-      };
-      processGroups.set(processKey, processGroup);
-      locationGroup.processGroups.push(processGroup);
-    }
-    processGroup.motors.push({ motor, searchText: normalizeForSearch(motor.name) });
-  }
-
-  return sortByKey([...locationGroups.values()], (group) => getNodeSortKey(group.locationName)).map(
-    (group) => ({ ...group, processGroups: sortProcessGroups(group.processGroups) }),
+  const motorsByLocation = groupBy(motors, (motor) => findNode(motor.locationId, nodesById));
+  const groups = Array.from(motorsByLocation, ([location, locationMotors]) => {
+    const key = location?.id ?? UNASSIGNED_KEY;
+    const processGroups = groupByProcess(locationMotors, key, nodesById);
+    return { key, locationName: location?.name ?? null, processGroups };
+  });
+  return sortByKey(
+    groups,
+    ({ locationName }) => getSortKey(locationName),
+    ({ key }) => key,
   );
 }
 

@@ -14,37 +14,36 @@ function hasHeader(branch: ProcessBranch, location: LocationBranch): boolean {
   );
 }
 
-function getMotorRows({ leaves }: ProcessBranch, isUnderHeader: boolean): MotorTreeRow[] {
-  return leaves.map(({ motor }, index) => ({
-    type: 'motor',
-    key: motor.id,
-    motor,
-    isFirst: index === 0 && !isUnderHeader,
-    isLast: index === leaves.length - 1,
-  }));
-}
-
-function getProcessRows(location: LocationBranch, collapsedKeys: ReadonlySet<string>) {
-  return location.processBranches.flatMap((branch): MotorTreeRow[] => {
-    if (!hasHeader(branch, location)) {
-      return getMotorRows(branch, false);
-    }
-    const isCollapsed = collapsedKeys.has(branch.key);
-    const header: MotorTreeRow = { type: 'process', key: branch.key, branch, isCollapsed };
-    return isCollapsed ? [header] : [header, ...getMotorRows(branch, true)];
-  });
-}
-
 /** Lists the visible rows in order, for a virtualised list. */
 export function flattenMotorTree(
   tree: readonly LocationBranch[],
   collapsedKeys: ReadonlySet<string>,
 ): MotorTreeRow[] {
-  return tree.flatMap((branch): MotorTreeRow[] => {
-    const isCollapsed = collapsedKeys.has(branch.key);
-    const header: MotorTreeRow = { type: 'location', key: branch.key, branch, isCollapsed };
-    return isCollapsed ? [header] : [header, ...getProcessRows(branch, collapsedKeys)];
-  });
+  // One array for all levels: an array per level would copy each motor's row three times.
+  const rows: MotorTreeRow[] = [];
+
+  function appendMotorRows({ leaves }: ProcessBranch, isUnderHeader: boolean): void {
+    leaves.forEach(({ motor }, index) => {
+      const isFirst = index === 0 && !isUnderHeader;
+      const isLast = index === leaves.length - 1;
+      rows.push({ type: 'motor', key: motor.id, motor, isFirst, isLast });
+    });
+  }
+
+  function appendProcessRows(branch: ProcessBranch, isHeaderShown: boolean): void {
+    const isCollapsed = isHeaderShown && collapsedKeys.has(branch.key);
+    if (isHeaderShown) rows.push({ type: 'process', key: branch.key, branch, isCollapsed });
+    if (!isCollapsed) appendMotorRows(branch, isHeaderShown);
+  }
+
+  for (const location of tree) {
+    const isCollapsed = collapsedKeys.has(location.key);
+    rows.push({ type: 'location', key: location.key, branch: location, isCollapsed });
+    for (const branch of isCollapsed ? [] : location.processBranches) {
+      appendProcessRows(branch, hasHeader(branch, location));
+    }
+  }
+  return rows;
 }
 
 /** The keys to collapse for an overview: one row per process, and no motor rows. */

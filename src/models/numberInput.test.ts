@@ -37,6 +37,8 @@ describe('parseDecimal', () => {
 
   it.each([
     ['-5', 'negative'],
+    ['230/400', 'multipleValues'],
+    ['380 - 415', 'multipleValues'],
     ['7.5 kW', 'invalidCharacter'],
     ['1e3', 'invalidCharacter'],
     ['7.5.1', 'misplacedSeparator'],

@@ -1,6 +1,7 @@
 import type { Language } from '../localization/languages';
 
-export type NumberInputError = 'negative' | 'invalidCharacter' | 'misplacedSeparator' | 'notWhole';
+export type NumberInputError =
+  'negative' | 'multipleValues' | 'invalidCharacter' | 'misplacedSeparator' | 'notWhole';
 
 export type ParsedNumber = { value: number } | { error: NumberInputError };
 
@@ -29,6 +30,10 @@ function parseNumber(input: string, preferredSeparator: DecimalSeparator): Parse
   const text = input.trim().replace(/\s/g, ' ');
   if (/^[-−]\s*\d/.test(text)) {
     return { error: 'negative' };
+  }
+  // A nameplate often gives two ratings or a range: "230/400", "380-415".
+  if (/\d ?[/–-] ?\d/.test(text)) {
+    return { error: 'multipleValues' };
   }
   if (/[^\d., ]/.test(text)) {
     return { error: 'invalidCharacter' };

@@ -4,8 +4,6 @@ import { normalizeForSearch } from './textSearch';
 
 export type SensorTab = 'paired' | 'unpaired';
 
-export type WifiState = 'online' | 'offline' | 'notSetUp';
-
 export type ResumeStep = 'wifi' | 'motor' | 'mount';
 
 export interface SensorListItem {
@@ -13,14 +11,6 @@ export interface SensorListItem {
   motorName: string | null;
   hierarchyPath: string;
   searchText: string;
-}
-
-/** `sensor.online` is only as fresh as the cache, so `sensor.onlineUntil` is checked too. */
-export function getWifiState({ online, onlineUntil }: Sensor, nowMs: number): WifiState {
-  if (onlineUntil === null) {
-    return 'notSetUp';
-  }
-  return online && Date.parse(onlineUntil) >= nowMs ? 'online' : 'offline';
 }
 
 /** Returns the wizard step at which commissioning continues, or null if it is finished. */
@@ -31,13 +21,18 @@ export function getResumeStep({ commissionStep }: Sensor): ResumeStep | null {
   return commissionStep === 'scan' ? 'wifi' : commissionStep;
 }
 
-function compareSensors(first: Sensor, second: Sensor): number {
-  const finishedOrder =
-    Number(first.commissionStep === 'done') - Number(second.commissionStep === 'done');
-  return finishedOrder || (first.id < second.id ? -1 : 1);
+/** The lower the rank, the sooner the sensor needs a technician. */
+function getAttentionRank({ commissionStep, online, batteryLow }: Sensor): number {
+  if (commissionStep !== 'done') return 0;
+  if (!online) return 1;
+  return batteryLow ? 2 : 3;
 }
 
-/** Lists unfinished sensors first, and then by serial. */
+function compareSensors(first: Sensor, second: Sensor): number {
+  return getAttentionRank(first) - getAttentionRank(second) || (first.id < second.id ? -1 : 1);
+}
+
+/** Lists unfinished, offline and low-battery sensors first, each kind by serial. */
 export function buildSensorListItems(
   sensors: readonly Sensor[],
   motors: readonly Motor[],
@@ -50,7 +45,10 @@ export function buildSensorListItems(
     const motor = motorsById.get(sensor.motorId);
     const motorName = motor?.name ?? null;
     const hierarchyPath = motor ? getHierarchyPath(motor, nodesById) : '';
-    const searchText = normalizeForSearch([sensor.id, motorName, hierarchyPath].join(' '));
+    // The line breaks keep a query from matching across two fields.
+    const searchText = [sensor.id, motorName ?? '', hierarchyPath]
+      .map(normalizeForSearch)
+      .join('\n');
     return { sensor, motorName, hierarchyPath, searchText };
   });
 }

@@ -89,6 +89,19 @@ describe('learning', () => {
   });
 });
 
+describe('navigation', () => {
+  it('returns to Motors with one Back after a visit to the sensor and its motor', async () => {
+    const { organisation } = await renderMotorDetail();
+    await pressText(organisation.getSerial(MOTOR_NAME));
+    await screen.findByText('WiFi signal');
+    await pressButton(new RegExp(MOTOR_NAME));
+
+    await pressButton('Back');
+
+    expect(await screen.findByTestId('motor-row')).toBeOnTheScreen();
+  });
+});
+
 describe('changes outside the screen', () => {
   it('says that a colleague has deleted the motor', async () => {
     const { organisation } = await renderSignedInApp({ motors: [{ name: MOTOR_NAME }] });
@@ -98,6 +111,21 @@ describe('changes outside the screen', () => {
     await pressText(MOTOR_NAME);
 
     expect(await screen.findByText('This motor was deleted')).toBeOnTheScreen();
+  });
+
+  it('closes an open dialog when a notification opens another motor', async () => {
+    const { organisation, phone } = await renderSignedInApp({
+      motors: [{ name: MOTOR_NAME }, { name: 'Mixer 3' }],
+    });
+    await pressText(MOTOR_NAME);
+    await pressButton('Enter repair mode');
+    await screen.findByTestId('dialog');
+    const motorId = organisation.getMotorId('Mixer 3');
+
+    act(() => phone.notifications.pressMessage({ id: 'scripted', motorId, alertId: null }));
+
+    await screen.findByRole('heading', { name: 'Mixer 3' });
+    expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen();
   });
 
   it('shows what the list knows of a motor that is first opened offline', async () => {

@@ -134,7 +134,7 @@ describe('leaving the form', () => {
 
     await pressButton('Back');
 
-    await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   });
 
   it('keeps the typed text when the user keeps editing', async () => {
@@ -144,7 +144,7 @@ describe('leaving the form', () => {
     await pressButton('Back');
     await pressDialogButton('Keep editing');
 
-    await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mixer 3');
   });
 
@@ -155,7 +155,7 @@ describe('leaving the form', () => {
     await pressButton('Back');
     await pressDialogButton('Discard');
 
-    await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
     expect(await fetchMotors(organisation)).toEqual([]);
   });
 });

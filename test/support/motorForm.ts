@@ -29,7 +29,7 @@ export async function submitNodeName(level: 'Location' | 'Plant' | 'Process', na
   await pressButton(new RegExp(`^${level},`));
   await fillField('Search or create', name);
   fireEvent(screen.getByLabelText('Search or create'), 'submitEditing');
-  await waitFor(() => expect(screen.queryByTestId('sheet')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen());
 }
 
 export async function fetchMotors({ api }: TestOrganisation) {

@@ -16,6 +16,11 @@ input,
   outline: none;
 }
 
+/* On a phone, the scroll view keeps a focused field's label and error message in view. */
+input {
+  scroll-margin-block: 64px;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -39,7 +39,7 @@ export function LocationsScreen({ navigation }: AppScreenProps<'Locations'>) {
 
   function renderContent() {
     if (rows === undefined) {
-      return <DataPlaceholder sources={[nodes, motors]} />;
+      return <DataPlaceholder sources={[nodes, motors]} errorTitle={t('loadFailed')} />;
     }
     if (rows.length === 0) {
       return (

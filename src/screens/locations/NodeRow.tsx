@@ -11,6 +11,7 @@ import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
 import { HIERARCHY_ICONS } from '../shared/hierarchyIcons';
+import { useRowLabel } from '../shared/useRowLabel';
 
 const CHILD_KINDS = { location: 'plant', plant: 'process', process: null } as const;
 const INDENT_PER_LEVEL = 20;
@@ -24,13 +25,15 @@ interface NodeRowProps {
 /** A root and its descendants form one card. */
 export function NodeRow({ row, onEdit, onAddChild }: NodeRowProps) {
   const { node, depth, motorCount, isLast } = row;
-  const { t } = useTranslation(['locations', 'common']);
+  const { t } = useTranslation(['locations', 'motors', 'common']);
   const styles = useStyles();
   const isPending = useIsPending(node.id);
   const isRoot = depth === 0;
   const childKind = CHILD_KINDS[node.kind];
-  const countText = motorCount === 0 ? t('noMotors') : t('motorCount', { count: motorCount });
+  const countText =
+    motorCount === 0 ? t('noMotors') : t('motors:motorCount', { count: motorCount });
   const summary = `${t(`common:hierarchy.${node.kind}`)} · ${countText}`;
+  const accessibilityLabel = useRowLabel([node.name, summary], { isPending });
 
   return (
     <RowGroupItem
@@ -40,9 +43,7 @@ export function NodeRow({ row, onEdit, onAddChild }: NodeRowProps) {
     >
       <Pressable
         role="button"
-        aria-label={[node.name, summary, isPending && t('common:pending')]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={accessibilityLabel}
         onPress={() => onEdit(row)}
         style={({ pressed }) => [
           styles.row,

@@ -14,7 +14,7 @@ export function MainAction({ motor }: { motor: Motor }) {
       <Button
         icon="qrcode-scan"
         label={t('common:commissionSensor')}
-        onPress={() => navigation.navigate('Wizard')}
+        onPress={() => navigation.navigate('Wizard', { motorId })}
       />
     );
   }

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ActionBar } from '../../components/ActionBar';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { AppScreenProps } from '../../navigation/types';
 import { useMotor } from '../../stores/motors/hooks';
+import { DataPlaceholder } from '../shared/DataPlaceholder';
+import { DeletedMotorState } from '../shared/DeletedMotorState';
 import { SyncBar } from '../shared/SyncBar';
-import { useErrorMessage } from '../shared/useErrorMessage';
 import { MainAction } from './MainAction';
 import { MonitoredMotor } from './MonitoredMotor';
 import { MotorDetailSkeleton } from './MotorDetailSkeleton';
@@ -26,45 +25,23 @@ export function MotorDetailScreen({ route, navigation }: AppScreenProps<'MotorDe
   const { t } = useTranslation('motorDetail');
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isMotionReduced = useReducedMotion();
-  const getErrorMessage = useErrorMessage();
-  const {
-    data: motor,
-    detail,
-    error,
-    isDeleted,
-    isRefreshing,
-    refresh,
-  } = useMotor(route.params.motorId);
-
-  function renderPlaceholder() {
-    if (isDeleted) {
-      return (
-        <EmptyState
-          icon="delete-outline"
-          tone="neutral"
-          title={t('deleted.title')}
-          message={t('deleted.message')}
-          action={{
-            label: t('deleted.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Motors' }),
-          }}
-        />
-      );
-    }
-    if (error) {
-      return (
-        <ErrorState title={t('loadFailed')} message={getErrorMessage(error)} onRetry={refresh} />
-      );
-    }
-    return <MotorDetailSkeleton />;
-  }
+  const remoteMotor = useMotor(route.params.motorId);
+  const { data: motor, detail, error, isDeleted, isRefreshing, refresh } = remoteMotor;
 
   if (!motor) {
     return (
       <Screen>
         <Header title={t('title')} onBack={navigation.goBack} />
         <SyncBar />
-        {renderPlaceholder()}
+        {isDeleted ? (
+          <DeletedMotorState />
+        ) : (
+          <DataPlaceholder
+            sources={[remoteMotor]}
+            errorTitle={t('loadFailed')}
+            skeleton={<MotorDetailSkeleton />}
+          />
+        )}
       </Screen>
     );
   }
@@ -74,6 +51,8 @@ export function MotorDetailScreen({ route, navigation }: AppScreenProps<'MotorDe
       <MotorHeader motor={motor} />
       <SyncBar />
       <ScrollContent
+        // A tapped notification can change the motor. An open dialog must not carry over to it.
+        key={motor.id}
         ref={scrollRef}
         refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={refresh} />}
       >

@@ -9,7 +9,7 @@ import { useNow } from '../shared/useNow';
 
 /** Says that the motor's sensor has stopped reporting. Renders nothing while it reports. */
 export function OverdueSensorBanner({ motor }: { motor: Motor }) {
-  const { t } = useTranslation(['motorDetail', 'common']);
+  const { t } = useTranslation('motorDetail');
   const navigation = useNavigation();
   const { formatAge } = useFormatters();
   const nowMs = useNow();
@@ -28,12 +28,12 @@ export function OverdueSensorBanner({ motor }: { motor: Motor }) {
     <Banner
       tone="warning"
       icon={CONDITION_APPEARANCE.noRecentData.icon}
-      title={t('common:status.noRecentData')}
+      title={t('overdue.title')}
       message={getMessage(sensor)}
       action={{
         label: t('overdue.action'),
         variant: 'secondary',
-        onPress: () => navigation.navigate('SensorDetail', { sensorId }),
+        onPress: () => navigation.navigate('SensorDetail', { sensorId }, { pop: true }),
       }}
       testID="overdue-sensor-banner"
     />

@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '../../components/chart/Sparkline';
 import { Text } from '../../components/Text';
 import type { TrendReading } from '../../models/chart/trend';
 import { MS_PER_DAY } from '../../models/time';
 import { useReadings } from '../../stores/charts/hooks';
+import { spacing } from '../../theme/metrics';
 import { useFormatters } from '../shared/useFormatters';
 import { useIsNarrow } from '../shared/useIsNarrow';
 
@@ -29,7 +30,7 @@ export function RecentTrend({ motorId }: { motorId: string }) {
   const periodMs = getDrawnPeriodMs(readings ?? []);
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.trend}>
       <Sparkline readings={readings} width={width} height={HEIGHT} />
       <Text variant="caption" color="textSecondary" align="right">
         {periodMs > 0 ? formatDuration(periodMs) : BLANK_CAPTION}
@@ -37,3 +38,6 @@ export function RecentTrend({ motorId }: { motorId: string }) {
     </View>
   );
 }
+
+// On a narrow screen, the card's label reaches over the sparkline.
+const styles = StyleSheet.create({ trend: { marginTop: spacing.xs } });

@@ -2,20 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BatteryLevel } from '../../components/BatteryLevel';
 import { ListRow } from '../../components/ListRow';
-import { isSensorOverdue } from '../../models/motorCondition';
+import { getWifiState } from '../../models/wifiState';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useSensor } from '../../stores/sensors/hooks';
 import { useNow } from '../shared/useNow';
 
 export function SensorRow({ motor, sensorId }: { motor: Motor; sensorId: string }) {
-  const { t } = useTranslation(['motorDetail', 'common']);
+  const { t } = useTranslation('sensors');
   const navigation = useNavigation();
   const nowMs = useNow();
   const wifiSsid = useSensor(sensorId).data?.wifiSsid;
-  const isOnline = motor.sensor?.online === true && !isSensorOverdue(motor, nowMs);
-  // A cache that says online, but is too old to tell, must claim neither state.
-  const notOnlineText = t(motor.sensor?.online ? 'common:status.noRecentData' : 'sensor.offline');
-  const connection = isOnline ? t('sensor.online') : notOnlineText;
+  const wifiState = motor.sensor ? getWifiState(motor.sensor, nowMs) : 'unknown';
+  const isOnline = wifiState === 'online';
+  const connection = t(`wifi.${wifiState}`);
 
   return (
     <ListRow
@@ -26,7 +25,7 @@ export function SensorRow({ motor, sensorId }: { motor: Motor; sensorId: string 
       trailing={
         <BatteryLevel percent={motor.sensor?.batteryPct ?? null} isLow={motor.sensor?.batteryLow} />
       }
-      onPress={() => navigation.navigate('SensorDetail', { sensorId })}
+      onPress={() => navigation.navigate('SensorDetail', { sensorId }, { pop: true })}
     />
   );
 }

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import type { AppScreenProps } from '../../navigation/types';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
 import { useMotor } from '../../stores/motors/hooks';
 import { DataPlaceholder } from '../shared/DataPlaceholder';
+import { DeletedMotorState } from '../shared/DeletedMotorState';
 import { SyncBar } from '../shared/SyncBar';
 import { MotorEditor } from './MotorEditor';
+import { MotorFormSkeleton } from './MotorFormSkeleton';
 
 export function MotorFormScreen({ navigation, route }: AppScreenProps<'MotorForm'>) {
   const { t } = useTranslation('motorForm');
@@ -23,7 +24,7 @@ export function MotorFormScreen({ navigation, route }: AppScreenProps<'MotorForm
 }
 
 function ExistingMotorEditor({ motorId }: { motorId: string }) {
-  const { t } = useTranslation('motorForm');
+  const { t } = useTranslation('motorDetail');
   const motor = useMotor(motorId);
   const nodes = useHierarchyNodes();
   // Kept after the motor leaves the cache, so that the form stays in place while it closes.
@@ -33,17 +34,16 @@ function ExistingMotorEditor({ motorId }: { motorId: string }) {
   }
 
   if (motor.isDeleted) {
-    return (
-      <EmptyState
-        icon="delete-outline"
-        tone="neutral"
-        title={t('deleted.title')}
-        message={t('deleted.message')}
-      />
-    );
+    return <DeletedMotorState />;
   }
   if (loadedMotor === undefined || nodes.data === undefined) {
-    return <DataPlaceholder sources={[motor, nodes]} />;
+    return (
+      <DataPlaceholder
+        sources={[motor, nodes]}
+        errorTitle={t('loadFailed')}
+        skeleton={<MotorFormSkeleton />}
+      />
+    );
   }
   return <MotorEditor motor={loadedMotor} />;
 }

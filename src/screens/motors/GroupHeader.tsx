@@ -30,12 +30,12 @@ function useGroupLabel(title: string, summary: BranchSummary): string {
 
 /** The worst condition in a collapsed group, and the number of motors that have it. */
 function WorstConditionChip({ summary }: { summary: BranchSummary }) {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation(['motors', 'common']);
   const { formatNumber } = useFormatters();
-  const status = t(`status.${summary.worstCondition}`);
+  const status = t(`common:status.${summary.worstCondition}`);
   return (
     <Chip
-      label={`${formatNumber(summary.worstCount)} ${status}`}
+      label={t('worstStatus', { status, total: formatNumber(summary.worstCount) })}
       {...CONDITION_APPEARANCE[summary.worstCondition]}
     />
   );

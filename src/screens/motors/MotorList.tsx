@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import { useScrollToTop } from '@react-navigation/native';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { useContentPadding } from '../../components/useContentPadding';
 import type { MotorFilter } from '../../models/motorFilter';
 import type { MotorTreeRow } from '../../models/motorTreeRows';
 import { spacing } from '../../theme/metrics';
+import { useFilteredListRef } from '../shared/useFilteredListRef';
 import { LocationHeader, ProcessHeader } from './GroupHeader';
 import { MotorRow } from './MotorRow';
 
@@ -40,12 +40,7 @@ export function MotorList({
   onMotorPress,
 }: MotorListProps) {
   const contentPadding = useContentPadding();
-  const listRef = useRef<FlatList<MotorTreeRow>>(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  const listRef = useFilteredListRef<MotorTreeRow>(filter);
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<MotorTreeRow>) => {

@@ -12,9 +12,9 @@ import type { Motor } from '../../stores/api/generatedApi';
 import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
 import { useIsNarrow } from '../shared/useIsNarrow';
 import { useNow } from '../shared/useNow';
+import { useRowLabel } from '../shared/useRowLabel';
 import { useMotorRowText } from './useMotorRowText';
 
 interface MotorRowProps {
@@ -26,7 +26,6 @@ interface MotorRowProps {
 
 export const MotorRow = memo(function MotorRow({ motor, isFirst, isLast, onPress }: MotorRowProps) {
   const { t } = useTranslation(['motors', 'common']);
-  const { formatPercent } = useFormatters();
   const styles = useStyles();
   const nowMs = useNow();
   const isNarrow = useIsNarrow();
@@ -36,19 +35,15 @@ export const MotorRow = memo(function MotorRow({ motor, isFirst, isLast, onPress
   const batteryPct = motor.sensor?.batteryPct ?? null;
   const isBatteryLow = motor.sensor?.batteryLow ?? false;
 
-  const accessibilityLabel = [
-    motor.name,
-    t(`common:status.${condition}`),
-    rowText,
-    motor.hasOpenModeChange && t('row.modeChange'),
-    batteryPct !== null &&
-      t(isBatteryLow ? 'common:battery.low' : 'common:battery.level', {
-        percent: formatPercent(batteryPct),
-      }),
-    isPending && t('common:pending'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  const accessibilityLabel = useRowLabel(
+    [
+      motor.name,
+      t(`common:status.${condition}`),
+      rowText,
+      motor.hasOpenModeChange && t('row.modeChange'),
+    ],
+    { sensor: motor.sensor, isPending },
+  );
 
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>

@@ -3,7 +3,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MotorDrawing } from '../../components/drawings/MotorDrawing';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { LargeHeader } from '../../components/LargeHeader';
 import { Screen } from '../../components/Screen';
@@ -11,8 +10,8 @@ import { SearchField } from '../../components/SearchField';
 import { EMPTY_MOTOR_FILTER } from '../../models/motorFilter';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
 import { useMotors } from '../../stores/motors/hooks';
+import { DataPlaceholder } from '../shared/DataPlaceholder';
 import { SyncBar } from '../shared/SyncBar';
-import { useErrorMessage } from '../shared/useErrorMessage';
 import { AddButton } from './AddButton';
 import { ConditionFilterBar } from './ConditionFilterBar';
 import { MotorList } from './MotorList';
@@ -25,14 +24,13 @@ const DRAWING_WIDTH = 240;
 export function MotorsScreen() {
   const { t } = useTranslation(['motors', 'common']);
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
   const motors = useMotors();
   const nodes = useHierarchyNodes();
   const tree = useMotorTree(motors.data ?? NO_ITEMS, nodes.data ?? NO_ITEMS);
 
   // Without the nodes, every motor would first appear under Unassigned and then move.
   const isLoaded = motors.data !== undefined && nodes.data !== undefined;
-  const loadError = isLoaded ? undefined : (motors.error ?? nodes.error);
+  const hasLoadError = [motors, nodes].some(({ data, error }) => data === undefined && error);
   const isEmpty = motors.data?.length === 0;
 
   const openMotor = useCallback(
@@ -60,12 +58,14 @@ export function MotorsScreen() {
         />
       );
     }
-    if (loadError) {
-      const message = getErrorMessage(loadError);
-      return <ErrorState title={t('loadFailed')} message={message} onRetry={refreshAll} />;
-    }
     if (!isLoaded) {
-      return <MotorListSkeleton />;
+      return (
+        <DataPlaceholder
+          sources={[motors, nodes]}
+          errorTitle={t('loadFailed')}
+          skeleton={<MotorListSkeleton />}
+        />
+      );
     }
     if (tree.rows.length === 0) {
       return (
@@ -111,7 +111,7 @@ export function MotorsScreen() {
   return (
     <Screen>
       <LargeHeader title={t('common:tabs.motors')} actions={actions}>
-        {!isEmpty && !loadError && (
+        {!isEmpty && !hasLoadError && (
           <>
             <SearchField
               placement="header"

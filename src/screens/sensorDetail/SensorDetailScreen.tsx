@@ -8,7 +8,8 @@ import { PendingMark } from '../../components/PendingMark';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { getResumeStep, getWifiState } from '../../models/sensorList';
+import { getResumeStep } from '../../models/sensorList';
+import { getWifiState } from '../../models/wifiState';
 import type { AppScreenProps } from '../../navigation/types';
 import { useMotors } from '../../stores/motors/hooks';
 import { useSensor } from '../../stores/sensors/hooks';
@@ -49,7 +50,7 @@ export function SensorDetailScreen({ navigation, route }: AppScreenProps<'Sensor
       );
     }
     if (sensor === undefined) {
-      return <DataPlaceholder sources={[remoteSensor]} />;
+      return <DataPlaceholder sources={[remoteSensor]} errorTitle={t('detail.loadFailed')} />;
     }
     return (
       <>

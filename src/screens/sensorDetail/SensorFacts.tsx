@@ -29,7 +29,8 @@ export function SensorFacts({ sensor, motor }: SensorFactsProps) {
           icon="engine-outline"
           title={motor.name}
           subtitle={getHierarchyPath(motor, indexHierarchyNodes(nodes))}
-          onPress={() => navigation.navigate('MotorDetail', { motorId: motor.id })}
+          // A motor and its sensor link to each other, so `pop` keeps the stack from growing.
+          onPress={() => navigation.navigate('MotorDetail', { motorId: motor.id }, { pop: true })}
         />
       )}
       <ListRow icon="router-wireless" title={t('detail.network')} value={sensor.wifiSsid} />

@@ -1,15 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { getResumeStep, getWifiState } from '../../models/sensorList';
+import { getResumeStep } from '../../models/sensorList';
+import { getWifiState } from '../../models/wifiState';
 import type { Sensor } from '../../stores/api/generatedApi';
 
 /** Says what is wrong with the sensor, or left to do, and how to go on. */
 export function SensorNotices({ sensor, nowMs }: { sensor: Sensor; nowMs: number }) {
   const { t } = useTranslation('sensors');
   const resumeStep = getResumeStep(sensor);
+  const wifiState = getWifiState(sensor, nowMs);
   return (
     <>
-      {getWifiState(sensor, nowMs) === 'offline' && (
+      {wifiState === 'unknown' && (
+        <Banner
+          icon="cloud-off-outline"
+          title={t('notices.unknown.title')}
+          message={t('notices.unknown.message')}
+        />
+      )}
+      {wifiState === 'offline' && (
         <Banner
           tone="warning"
           icon="wifi-off"

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { SensorDrawing } from '../../components/drawings/SensorDrawing';
 import { Text } from '../../components/Text';
-import { getWifiState } from '../../models/sensorList';
 import { MS_PER_MINUTE } from '../../models/time';
 import { getSignalLevel } from '../../models/wifiSignal';
+import { getWifiState } from '../../models/wifiState';
 import type { Sensor } from '../../stores/api/generatedApi';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
@@ -37,8 +37,9 @@ export function SensorTiles({ sensor, nowMs }: { sensor: Sensor; nowMs: number }
     );
   }
   const signalLevel = getSignalLevel(rssiDbm);
+  const wifiState = getWifiState(sensor, nowMs);
   // Mutes values that may no longer describe the sensor.
-  const reportedColor = getWifiState(sensor, nowMs) === 'online' ? 'text' : 'textSecondary';
+  const reportedColor = wifiState === 'online' ? 'text' : 'textSecondary';
   const msUntilNextReport = Date.parse(nextReportAt) - nowMs;
 
   return (
@@ -69,7 +70,7 @@ export function SensorTiles({ sensor, nowMs }: { sensor: Sensor; nowMs: number }
           note={
             msUntilNextReport > 0
               ? t('detail.nextReport', { duration: format.formatDuration(msUntilNextReport) })
-              : t('detail.overdue')
+              : t(wifiState === 'unknown' ? 'detail.nextReportUnknown' : 'detail.overdue')
           }
         />
       </ValueTile>

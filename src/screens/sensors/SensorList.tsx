@@ -3,23 +3,28 @@ import { PullToRefresh } from '../../components/PullToRefresh';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { useContentPadding } from '../../components/useContentPadding';
 import type { SensorListItem } from '../../models/sensorList';
+import { useFilteredListRef } from '../shared/useFilteredListRef';
 import { SensorRow } from './SensorRow';
 
-/** Screens of rows that stay mounted, the visible one included. */
-const WINDOW_SIZE = 7;
+/** In list heights: the visible one, and three on each side of it. */
+const RENDER_WINDOW_SIZE = 7;
 
 interface SensorListProps {
   items: SensorListItem[];
+  /** The search that produced `items`. A new one scrolls to the top. */
+  query: string;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
 
-export function SensorList({ items, isRefreshing, onRefresh }: SensorListProps) {
+export function SensorList({ items, query, isRefreshing, onRefresh }: SensorListProps) {
+  const listRef = useFilteredListRef<SensorListItem>(query);
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={({ sensor }) => sensor.id}
-      windowSize={WINDOW_SIZE}
+      windowSize={RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={useContentPadding()}

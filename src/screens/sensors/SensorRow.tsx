@@ -8,13 +8,14 @@ import { IconButton } from '../../components/IconButton';
 import { PendingMark } from '../../components/PendingMark';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
-import { getResumeStep, getWifiState, type SensorListItem } from '../../models/sensorList';
+import { getResumeStep, type SensorListItem } from '../../models/sensorList';
+import { getWifiState } from '../../models/wifiState';
 import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
 import { useIsNarrow } from '../shared/useIsNarrow';
 import { useNow } from '../shared/useNow';
+import { useRowLabel } from '../shared/useRowLabel';
 import { WifiStateChip } from '../shared/WifiStateChip';
 
 type SensorRowProps = Omit<SensorListItem, 'searchText'>;
@@ -22,8 +23,7 @@ type SensorRowProps = Omit<SensorListItem, 'searchText'>;
 /** Opens the sensor's page. An unfinished sensor resumes the wizard, and has a second button. */
 export const SensorRow = memo(function SensorRow(props: SensorRowProps) {
   const { sensor, motorName, hierarchyPath } = props;
-  const { t } = useTranslation(['sensors', 'common']);
-  const { formatPercent } = useFormatters();
+  const { t } = useTranslation('sensors');
   const styles = useStyles();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
@@ -33,18 +33,16 @@ export const SensorRow = memo(function SensorRow(props: SensorRowProps) {
   const motorText = motorName ?? t('noMotor');
   const { batteryPct, batteryLow } = sensor;
 
-  const accessibilityLabel = [
-    sensor.id,
-    motorText,
-    hierarchyPath,
-    t(`wifi.${wifiState}`),
-    batteryPct !== null &&
-      t(`common:battery.${batteryLow ? 'low' : 'level'}`, { percent: formatPercent(batteryPct) }),
-    resumeStep !== null && t(`nextStep.${resumeStep}`),
-    isPending && t('common:pending'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  const accessibilityLabel = useRowLabel(
+    [
+      sensor.id,
+      motorText,
+      hierarchyPath,
+      t(`wifi.${wifiState}`),
+      resumeStep && t(`nextStep.${resumeStep}`),
+    ],
+    { sensor, isPending },
+  );
 
   const status = (
     <View style={isNarrow ? styles.line : styles.statusColumn}>

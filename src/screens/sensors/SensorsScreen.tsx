@@ -52,7 +52,7 @@ export function SensorsScreen() {
 
   function renderContent() {
     if (!isLoaded) {
-      return <DataPlaceholder sources={sources} />;
+      return <DataPlaceholder sources={sources} errorTitle={t('loadFailed')} />;
     }
     if (itemsByTab[tab].length > 0) {
       return (
@@ -60,6 +60,7 @@ export function SensorsScreen() {
           // A new list starts at the top.
           key={tab}
           items={itemsByTab[tab]}
+          query={appliedQuery}
           isRefreshing={sensors.isRefreshing}
           onRefresh={() => sources.forEach((source) => source.refresh())}
         />
