@@ -13,7 +13,7 @@ import type { AppScreenProps } from './types';
 const Stack = createNativeStackNavigator<WizardParamList>();
 
 export function WizardNavigator({ route }: AppScreenProps<'Wizard'>) {
-  const { sensorId, isWifiChange } = route.params ?? {};
+  const { sensorId, isWifiChange, motorId } = route.params ?? {};
   const setShownSensorId = useProgressSavedMessage();
   // If the cached step is out of date, the screen moves on once the server has answered.
   const cachedStep = useAppSelector((state) =>
@@ -32,7 +32,7 @@ export function WizardNavigator({ route }: AppScreenProps<'Wizard'>) {
     >
       <Stack.Screen name="Scan" component={ScanScreen} />
       <Stack.Screen name="Wifi" component={WifiScreen} initialParams={{ sensorId, isWifiChange }} />
-      <Stack.Screen name="Motor" component={MotorScreen} initialParams={{ sensorId }} />
+      <Stack.Screen name="Motor" component={MotorScreen} initialParams={{ sensorId, motorId }} />
       <Stack.Screen name="Mount" component={MountScreen} initialParams={{ sensorId }} />
       <Stack.Screen name="Done" component={DoneScreen} initialParams={{ sensorId }} />
     </Stack.Navigator>

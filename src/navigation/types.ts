@@ -16,8 +16,11 @@ export type AppStackParamList = {
   MotorForm: { motorId?: string } | undefined;
   SensorDetail: { sensorId: string };
   Locations: undefined;
-  /** Starts at Scan, or resumes `sensorId` at its step. `isWifiChange` runs the WiFi step alone. */
-  Wizard: { sensorId?: string; isWifiChange?: boolean } | undefined;
+  /**
+   * Starts at Scan, or resumes `sensorId` at its step. `isWifiChange` runs the WiFi step alone.
+   * `motorId` is preselected at the first sensor's Motor step.
+   */
+  Wizard: { sensorId?: string; isWifiChange?: boolean; motorId?: string } | undefined;
 };
 
 export type AuthStackParamList = {

@@ -10,7 +10,7 @@ import type { ReportStatus } from '../../src/stores/commissioning/reportCountdow
 import { createWifiSetup } from '../../src/stores/commissioning/wifiSetup';
 import { SetupError, type WifiSetupState } from '../../src/stores/commissioning/wifiSetupState';
 
-export const SERIAL = 'RV-24A-00417';
+const SERIAL = 'RV-24A-00417';
 export const SERVER_URL = 'http://127.0.0.1:3000';
 export const SETUP_NETWORK = { ssid: 'Rotorvia-00417', password: 'setup-passphrase' };
 export const NETWORK: FacilityNetwork = { ssid: 'Plant', password: 'pump-room', isHidden: false };

@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { OrganisationFixture } from '../../dev/control/fixtureSchema';
-import { fillField, pressButton, pressDialogButton } from '../support/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  pressText,
+  renderSignedInApp,
+} from '../support/renderApp';
 import {
   fakeBackButton,
   fetchSensor,
@@ -8,6 +14,7 @@ import {
   openMotorStep,
   openMountStep,
   saveNewMotor,
+  scanCode,
   selectOption,
 } from '../support/wizard';
 
@@ -90,6 +97,19 @@ describe('an existing motor', () => {
     await pressButton('Add a new motor');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Crusher');
+  });
+
+  it('is preselected when the wizard was opened from it', async () => {
+    const { organisation, phone } = await renderSignedInApp(
+      { ...MOTORS, unpairedSensors: [{ step: 'motor' }] },
+      { permissions: { camera: 'granted' } },
+    );
+    await pressText('Dépoussiéreur');
+    await pressButton('Commission a sensor');
+
+    scanCode(phone, organisation.unpairedSerials[0]);
+
+    expect(await screen.findByRole('radio', { name: /Dépoussiéreur/ })).toBeChecked();
   });
 
   it('is linked without a prompt when it has no sensor', async () => {

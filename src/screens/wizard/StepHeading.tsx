@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { spacing } from '../../theme/metrics';
-import { useAnnouncement } from './useAnnouncement';
 
 interface StepHeadingProps {
   title: string;

@@ -13,7 +13,7 @@ export function useWizardNavigation() {
     openMotorDetail(motorId: string) {
       navigation
         .getParent<NativeStackNavigationProp<AppStackParamList>>()
-        .replace('MotorDetail', { motorId });
+        .popTo('MotorDetail', { motorId });
     },
   };
 }

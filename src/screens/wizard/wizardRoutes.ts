@@ -15,7 +15,8 @@ interface StepParams {
 export type WizardParamList = {
   Scan: Pick<StepParams, 'previousMotorId'> | undefined;
   Wifi: StepParams;
-  Motor: StepParams;
+  /** `motorId` is the motor from which the wizard was opened. */
+  Motor: StepParams & { motorId?: string };
   Mount: StepParams;
   Done: StepParams;
 };

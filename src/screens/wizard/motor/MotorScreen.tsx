@@ -3,10 +3,17 @@ import type { WizardScreenProps } from '../wizardRoutes';
 import { MotorStep } from './MotorStep';
 
 export function MotorScreen({ route }: WizardScreenProps<'Motor'>) {
-  const { sensorId, previousMotorId } = route.params;
+  const { sensorId, motorId, previousMotorId } = route.params;
+  const isFirstSensor = previousMotorId === undefined;
   return (
     <SensorLoader step="motor" sensorId={sensorId}>
-      {(sensor) => <MotorStep sensor={sensor} previousMotorId={previousMotorId} />}
+      {(sensor) => (
+        <MotorStep
+          sensor={sensor}
+          preselectedMotorId={isFirstSensor ? motorId : undefined}
+          previousMotorId={previousMotorId}
+        />
+      )}
     </SensorLoader>
   );
 }

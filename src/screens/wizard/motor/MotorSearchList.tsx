@@ -32,7 +32,10 @@ export function MotorSearchList(props: MotorSearchListProps) {
   const getMotorPath = useMotorPath();
   // The keyboard leaves room for either the header or the results.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const [query, setQuery] = useState('');
+  // A motor that is already selected could be thousands of rows down, so its name filters the list.
+  const [query, setQuery] = useState(
+    () => motors.data?.find(({ id }) => id === selectedMotorId)?.name ?? '',
+  );
   const searchText = normalizeForSearch(useDeferredValue(query));
 
   const candidates = useMemo(

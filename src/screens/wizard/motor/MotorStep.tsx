@@ -22,16 +22,17 @@ import { SensorOnlineNote } from './SensorOnlineNote';
 
 interface MotorStepProps {
   sensor: Sensor;
+  preselectedMotorId: string | undefined;
   previousMotorId: string | undefined;
 }
 
-export function MotorStep({ sensor, previousMotorId }: MotorStepProps) {
+export function MotorStep({ sensor, preselectedMotorId, previousMotorId }: MotorStepProps) {
   const { t } = useTranslation('wizard');
   const submitWrite = useSubmitWrite();
   const { closeWizard } = useWizardNavigation();
   const motors = useAppSelector(selectMotors);
-  const [source, setSource] = useState<'new' | 'existing'>('new');
-  const [selectedMotorId, setSelectedMotorId] = useState<string | null>(null);
+  const [source, setSource] = useState<'new' | 'existing'>(preselectedMotorId ? 'existing' : 'new');
+  const [selectedMotorId, setSelectedMotorId] = useState(preselectedMotorId ?? null);
   const [isLinking, setIsLinking] = useState(false);
   const form = useMotorForm({
     initialHierarchyIds: motors?.find(({ id }) => id === previousMotorId),

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import type { ApiError } from '../../../services/http/apiError';
 import { useErrorMessage } from '../../shared/useErrorMessage';
-import { useAnnouncement } from '../useAnnouncement';
 
 export function RegistrationErrorBanner({ error, serial }: { error: ApiError; serial: string }) {
   const { t } = useTranslation('wizard');
@@ -24,7 +23,5 @@ export function RegistrationErrorBanner({ error, serial }: { error: ApiError; se
     return { icon: 'alert-circle-outline', title, message } as const;
   }
 
-  const content = getContent();
-  useAnnouncement(content.title);
-  return <Banner tone="fault" {...content} />;
+  return <Banner tone="fault" {...getContent()} />;
 }

@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
-import { useAnnouncement } from '../useAnnouncement';
 import { useIsShortScreen } from '../useIsShortScreen';
 
 const COMPACT_ITEM_HEIGHT = 42;

@@ -3,10 +3,10 @@ import { ActionBar } from '../../../components/ActionBar';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useServices } from '../../../services/ServicesContext';
 import type { ConnectStep } from '../../../stores/commissioning/wifiSetupState';
 import { StepHeading } from '../StepHeading';
-import { useAnnouncement } from '../useAnnouncement';
 import { Checklist } from './Checklist';
 import { CountdownRing } from './CountdownRing';
 
@@ -38,7 +38,7 @@ export function ConnectingView(props: ConnectingViewProps) {
             message={t('wifi.connecting.internetLate.message')}
           >
             <Button
-              label={t('wifi.openWifiSettings')}
+              label={t('common:actions.openSettings')}
               size="compact"
               onPress={() => permissions.openSettings('wifi')}
             />

@@ -11,6 +11,8 @@ const VERBATIM_INPUT_PROPS = {
   autoCorrect: false,
   spellCheck: false,
   smartInsertDelete: false,
+  // Keeps iOS from turning quotes into curly ones.
+  keyboardType: 'ascii-capable',
 } as const;
 
 interface CredentialFieldsProps {
@@ -55,7 +57,6 @@ export function CredentialFields({ form, isCorrection = false }: CredentialField
           value={password}
           onChangeText={form.handleChange('password')}
           autoFocus={isSecured && password === ''}
-          keyboardType="ascii-capable"
           returnKeyType="go"
           onSubmitEditing={() => form.submitForm()}
         />

@@ -40,7 +40,7 @@ export function ManualJoinView({ setupNetwork, onConfirm, onCancel }: ManualJoin
           </CredentialRow>
         </RowGroup>
         <Button
-          label={t('wifi.openWifiSettings')}
+          label={t('common:actions.openSettings')}
           variant="secondary"
           icon="cog-outline"
           onPress={() => permissions.openSettings('wifi')}
