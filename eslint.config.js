@@ -11,6 +11,10 @@ const OUTSIDE_APP = {
   regex: '^(\\.\\./)+(dev|server|test)/|^react-native-web|^react-dom',
   message: 'The app imports nothing from dev/, server/, test/ or the browser preview.',
 };
+const DATE_FNS_INDEX = {
+  regex: '^date-fns$',
+  message: 'Metro bundles the whole index; import from date-fns/<function>.',
+};
 const NATIVE_SERVICES = {
   regex: '/native/',
   message: 'Only an entry point imports services/native; use the services passed to <App>.',
@@ -26,7 +30,9 @@ function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [OUTSIDE_APP, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [OUTSIDE_APP, DATE_FNS_INDEX, ...patterns] }],
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,9 +15,15 @@ import { StartupScreen } from './screens/startup/StartupScreen';
 import type { AppServices } from './services/interfaces/appServices';
 import { ServicesContext } from './services/ServicesContext';
 import { createAppStore } from './stores/createAppStore';
+import { fetchMissedPushMessages } from './stores/notifications/pushThunks';
 
 export function App({ services }: { services: AppServices }) {
   const [{ store, persistor, startSync }] = useState(() => createAppStore(services));
+
+  // iOS launches the app for a background fetch, which must not wait for layout or for storage.
+  useEffect(() => {
+    void services.backgroundFetch.scheduleTask(() => store.dispatch(fetchMissedPushMessages()));
+  }, [services, store]);
 
   return (
     <ServicesContext.Provider value={services}>

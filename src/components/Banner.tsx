@@ -6,6 +6,7 @@ import { useTheme } from '../theme/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   tone?: Tone;
@@ -29,10 +30,12 @@ export function Banner({
   testID,
 }: BannerProps) {
   const { colors } = useTheme();
+  const isError = tone === 'fault';
+  useAnnouncement(isError ? (title ?? message) : undefined);
   return (
     <View
-      role={tone === 'fault' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       testID={testID}
       style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}
     >

@@ -41,11 +41,6 @@ export function ConfirmDialog({
   const insets = useSafeAreaInsets();
   const marginVertical = Math.max(insets.top, insets.bottom, spacing.lg);
 
-  // The buttons stay on screen during the closing animation, where a double tap would repeat.
-  function confirmWhileVisible() {
-    if (isVisible) onConfirm();
-  }
-
   return (
     <Overlay isVisible={isVisible} position="center" onDismiss={onCancel} onHidden={onHidden}>
       <View testID="dialog" style={[styles.dialog, { marginVertical }]}>
@@ -65,7 +60,7 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={confirmWhileVisible}
+            onPress={onConfirm}
           />
           <Button label={cancelLabel ?? t('actions.cancel')} variant="text" onPress={onCancel} />
         </View>

@@ -36,7 +36,8 @@ export function DropDownMessageProvider({ children }: { children: ReactNode }) {
 
 export function useDropDownMessage(): ShowMessage {
   const showMessage = useContext(ShowMessageContext);
-  if (!showMessage)
+  if (!showMessage) {
     throw new Error('useDropDownMessage requires a DropDownMessageProvider ancestor');
+  }
   return showMessage;
 }

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ERROR_ICON_SIZE = 18;
 
@@ -22,6 +23,7 @@ interface FieldFrameProps extends FieldProps {
 /** The label, border and message that `TextField` and `SelectField` share. */
 export function FieldFrame({ label, error, hint, isFocused = false, children }: FieldFrameProps) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -33,13 +35,7 @@ export function FieldFrame({ label, error, hint, isFocused = false, children }: 
       {error ? (
         <View style={styles.error}>
           <Icon name="alert-circle-outline" color="fault" size={ERROR_ICON_SIZE} />
-          <Text
-            variant="label"
-            color="fault"
-            role="alert"
-            aria-live="polite"
-            style={styles.errorText}
-          >
+          <Text variant="label" color="fault" role="alert" style={styles.errorText}>
             {error}
           </Text>
         </View>

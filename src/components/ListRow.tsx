@@ -60,7 +60,11 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View aria-label={accessibilityLabel} testID={testID}>
+      <View
+        accessible={accessibilityLabel !== undefined}
+        aria-label={accessibilityLabel}
+        testID={testID}
+      >
         {content}
       </View>
     );

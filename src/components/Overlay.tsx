@@ -30,10 +30,15 @@ export function Overlay({ isVisible, position, onDismiss, onHidden, children }: 
   const isMotionReduced = useReducedMotion();
   const isSliding = position === 'bottom' && !isMotionReduced;
 
+  // A dismissal during the closing animation would cancel the choice that started it.
+  function dismissWhileVisible() {
+    if (isVisible) onDismiss();
+  }
+
   return (
     <Modal
       isVisible={isVisible}
-      onBackButtonPress={onDismiss}
+      onBackButtonPress={dismissWhileVisible}
       onModalHide={onHidden}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
@@ -45,13 +50,15 @@ export function Overlay({ isVisible, position, onDismiss, onHidden, children }: 
       backdropOpacity={BACKDROP_OPACITY}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
+      // An iOS modal would otherwise rotate over a screen that is locked to portrait.
+      supportedOrientations={[frame.width > frame.height ? 'landscape' : 'portrait']}
       statusBarTranslucent
       style={styles.modal}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        onAccessibilityEscape={onDismiss}
-        style={[styles.container, styles[position]]}
+        onAccessibilityEscape={dismissWhileVisible}
+        style={[styles.container, styles[position], !isVisible && styles.closing]}
       >
         {/* This view covers the modal's own backdrop, so it receives the taps outside. */}
         <Pressable
@@ -69,6 +76,8 @@ export function Overlay({ isVisible, position, onDismiss, onHidden, children }: 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, alignItems: 'center' },
+  // The buttons stay on screen during the closing animation, where a double tap would repeat.
+  closing: { pointerEvents: 'none' },
   center: { justifyContent: 'center' },
   bottom: { justifyContent: 'flex-end' },
 });

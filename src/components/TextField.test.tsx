@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import '../localization/i18n';
 import { TextField } from './TextField';
 
@@ -19,6 +20,12 @@ describe('TextField', () => {
       autoCorrect: false,
       autoCapitalize: 'none',
     });
+  });
+
+  it('announces its error to a screen reader', () => {
+    render(<TextField label="Voltage" error="Enter a number" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a number');
   });
 
   it('replaces its hint with the error', () => {

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
 import { ChartsScreen } from '../screens/charts/ChartsScreen';
 import { LocationsScreen } from '../screens/locations/LocationsScreen';
 import { MotorDetailScreen } from '../screens/motorDetail/MotorDetailScreen';
@@ -21,7 +22,14 @@ export function AppNavigator() {
     <NotificationHost>
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="MotorDetail" component={MotorDetailScreen} />
+        <Stack.Screen
+          name="MotorDetail"
+          component={MotorDetailScreen}
+          // A notification can change `motorId` in place. An open dialog must not act on that motor.
+          layout={({ route, children }) => (
+            <Fragment key={route.params.motorId}>{children}</Fragment>
+          )}
+        />
         <Stack.Screen
           name="Charts"
           component={ChartsScreen}

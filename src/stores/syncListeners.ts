@@ -1,7 +1,8 @@
 import { isAnyOf, type TypedStartListening } from '@reduxjs/toolkit';
 import { FAST_POLL_INTERVAL_MS } from '../config/network';
 import { getRetryDelayMs } from '../models/retryDelay';
-import { refreshServerData } from './api/api';
+import { api, refreshServerData } from './api/api';
+import type { DataTag } from './api/baseApi';
 import {
   foregroundChanged,
   serverReachabilityChanged,
@@ -12,6 +13,7 @@ import { signedIn } from './session/sessionSlice';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 import { selectNextWrite } from './writeQueue/selectors';
 import { sendWrite } from './writeQueue/sendWrite';
+import { getAffectedTag } from './writeQueue/write';
 import { writeQueued } from './writeQueue/writeQueueSlice';
 
 const isSendTrigger = isAnyOf(
@@ -43,20 +45,23 @@ export function startSyncListeners(
     },
   });
 
-  // One loop at a time sends the queue in order, and refreshes the screens once it is empty.
+  // One loop at a time sends the queue in order, and refetches the affected data once it is empty.
   let isSending = false;
   startListening({
     predicate: (action, state) =>
       !isSending && isSendTrigger(action) && selectNextWrite(state) !== undefined,
-    effect: async (_action, { dispatch, getState, take, pause, extra }) => {
+    effect: async (_action, { dispatch, getState, take, pause, extra: { writeQueueMutex } }) => {
       isSending = true;
+      const affectedTags = new Set<DataTag>();
       let failureCount = 0;
       try {
-        for (;;) {
-          const write = await pause(
-            extra.writeQueueMutex.runExclusive(() => selectNextWrite(getState())),
-          );
-          if (write === undefined) break;
+        for (let write = selectNextWrite(getState()); write; write = selectNextWrite(getState())) {
+          // A write that is being persisted can still be withdrawn.
+          if (writeQueueMutex.isLocked()) {
+            await pause(writeQueueMutex.waitForUnlock());
+            continue;
+          }
+          affectedTags.add(getAffectedTag(write));
           const isSettled = await pause(dispatch(sendWrite(write)));
           failureCount = isSettled ? 0 : failureCount + 1;
           if (!isSettled) await take(isSendTrigger, getRetryDelayMs(failureCount));
@@ -64,7 +69,7 @@ export function startSyncListeners(
       } finally {
         isSending = false;
       }
-      dispatch(syncRequested());
+      dispatch(api.util.invalidateTags([...affectedTags]));
     },
   });
 }

@@ -1,6 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
 import { api } from '../../src/stores/api/api';
 import { selectMotorDetail, selectMotors } from '../../src/stores/motors/selectors';
+import { receivePushMessagesUntilAborted } from '../../src/stores/notifications/pushThunks';
 import { selectPendingWrites } from '../../src/stores/writeQueue/selectors';
+import { submitWrite } from '../../src/stores/writeQueue/submitWrite';
 import { submitMotorCreation } from '../builders/writes';
 import { control } from '../support/phone';
 import { waitForStoredText } from '../support/renderApp';
@@ -93,5 +96,48 @@ describe('cache', () => {
       200, 304,
     ]);
     expect(data).toMatchObject([{ name: 'Pump' }]);
+  });
+});
+
+describe('refetching', () => {
+  async function startStoreWithSubscriptions() {
+    const { proxy, app } = await startStoreBehindProxy();
+    await app.dispatch(api.endpoints.listMotors.initiate());
+    await app.dispatch(api.endpoints.getCurrentUser.initiate());
+    return { proxy, app };
+  }
+
+  it('fetches the motors again after a change to a motor', async () => {
+    const { proxy, app } = await startStoreWithSubscriptions();
+
+    await app.dispatch(submitMotorCreation('Pump'));
+
+    await waitFor(() => expect(proxy.getRequests('GET /motors')).toHaveLength(2));
+  });
+
+  it('does not fetch the motors again after a change of units', async () => {
+    const { proxy, app } = await startStoreWithSubscriptions();
+
+    await app.dispatch(
+      submitWrite({ operation: 'updateCurrentUser', args: { userUpdate: { units: 'imperial' } } }),
+    );
+    await waitFor(() => expect(proxy.getRequests('GET /me')[1]?.serverStatus).toBe(200));
+
+    expect(proxy.getRequests('GET /motors')).toHaveLength(1);
+  });
+
+  it('does not repeat a read that overlaps the registration of the push token', async () => {
+    const { proxy, phone, app } = await startStoreBehindProxy();
+    const subscribeSpy = jest.spyOn(phone.pushGateway, 'onMessage').mockReturnValue(jest.fn());
+    const heldResponse = proxy.holdNextResponse('GET /motors');
+    const request = app.fetchMotors();
+    const releaseResponse = await heldResponse;
+    await app.dispatch(receivePushMessagesUntilAborted(new AbortController().signal));
+
+    releaseResponse();
+    await request;
+
+    expect(subscribeSpy).toHaveBeenCalled();
+    expect(proxy.getRequests('GET /motors')).toHaveLength(1);
   });
 });

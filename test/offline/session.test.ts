@@ -6,7 +6,7 @@ import { selectSessionStatus } from '../../src/stores/session/sessionSlice';
 import { signIn, signOut } from '../../src/stores/session/sessionThunks';
 import { selectPendingWrites } from '../../src/stores/writeQueue/selectors';
 import { submitMotorCreation } from '../builders/writes';
-import { control } from '../support/phone';
+import { control, createPhone } from '../support/phone';
 import { readStorage } from '../support/renderApp';
 import { startStoreBehindProxy, startSyncingStore } from '../support/syncingStore';
 
@@ -21,6 +21,20 @@ async function queueWriteAndExpire({ organisation, app }) {
   await app.dispatch(submitMotorCreation('Pump'));
   await waitFor(() => expect(selectSessionStatus(app.getState())).toBe('expired'));
 }
+
+describe('sign-in', () => {
+  it('survives a kill right after it', async () => {
+    const { user } = await control.createOrganisation();
+    const phone = createPhone();
+    const app = await startSyncingStore(phone);
+    await signInAs(app, user);
+    app.kill();
+
+    const restartedApp = await startSyncingStore(phone);
+
+    expect(selectSessionStatus(restartedApp.getState())).toBe('signedIn');
+  });
+});
 
 describe('token refresh', () => {
   it('shares one refresh between concurrent 401s', async () => {
@@ -142,11 +156,9 @@ describe('sign-out', () => {
   it('shows the next user nothing from a request that was still in flight', async () => {
     const { proxy, app } = await startStoreBehindProxy(PUMP_FIXTURE);
     const otherOrganisation = await control.createOrganisation();
-    let releaseResponse;
-    const holdUntil = new Promise((resolve) => (releaseResponse = resolve));
-    proxy.injectFaults({ 'GET /motors': [{ holdUntil }] });
+    const heldResponse = proxy.holdNextResponse('GET /motors');
     const request = app.fetchMotors();
-    await waitFor(() => expect(proxy.getRequests('GET /motors')[0]?.serverStatus).toBe(200));
+    const releaseResponse = await heldResponse;
     await app.dispatch(signOut());
     await signInAs(app, otherOrganisation.user);
 

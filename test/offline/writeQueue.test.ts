@@ -1,5 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
+import { api } from '../../src/stores/api/api';
 import {
   setupNetworkJoined,
   setupNetworkLeft,
@@ -72,11 +72,9 @@ describe('write queue', () => {
 
   it('ignores a response that predates a confirmed write', async () => {
     const { organisation, proxy, app } = await startStoreBehindProxy(PUMP_FIXTURE);
-    let releaseResponse;
-    const holdUntil = new Promise((resolve) => (releaseResponse = resolve));
-    proxy.injectFaults({ 'GET /motors': [{ holdUntil }] });
+    const heldResponse = proxy.holdNextResponse('GET /motors');
     const request = app.fetchMotors();
-    await waitFor(() => expect(proxy.getRequests('GET /motors')[0]?.serverStatus).toBe(200));
+    const releaseResponse = await heldResponse;
     await app.dispatch(submitMotorUpdate(organisation.getMotorId('Pump'), { name: 'Fan' }));
     await app.waitForEmptyQueue();
 
@@ -84,6 +82,22 @@ describe('write queue', () => {
     await request;
 
     expect(listShownMotorNames(app)).toEqual(['Fan']);
+  });
+
+  it('ignores a 404 that predates the creation of its motor', async () => {
+    const { proxy, app } = await startStoreBehindProxy();
+    const id = createUuid();
+    await app.fetchMotors();
+    const heldResponse = proxy.holdNextResponse(`GET /motors/${id}`);
+    const request = app.dispatch(api.endpoints.getMotor.initiate({ id }, { subscribe: false }));
+    const releaseResponse = await heldResponse;
+    await app.dispatch(submitMotorCreation('Pump', { id }));
+    await app.waitForEmptyQueue();
+
+    releaseResponse();
+    await request;
+
+    expect(listShownMotorNames(app)).toEqual(['Pump']);
   });
 
   it('reports a write that storage could not hold, and withdraws it', async () => {

@@ -36,7 +36,7 @@ describe('the notification reminder', () => {
 
     await pressButton('Enable');
 
-    await waitFor(() => expect(screen.queryByText(REMINDER_TITLE)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(REMINDER_TITLE)).not.toBeOnTheScreen());
     expect(phone.permissions.getShownPrompts()).toEqual(['notifications']);
   });
 
@@ -69,7 +69,7 @@ describe('the notification reminder', () => {
     phone.permissions.setStatus('notifications', 'granted');
     setAppState('active');
 
-    await waitFor(() => expect(screen.queryByText(REMINDER_TITLE)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(REMINDER_TITLE)).not.toBeOnTheScreen());
   });
 
   it('turns the toggles on if all are off', async () => {

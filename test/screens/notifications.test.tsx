@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { OrganisationFixture } from '../../dev/control/fixtureSchema';
+import { createFakeBackgroundFetch } from '../../dev/fakes/fakeBackgroundFetch';
 import { SCREEN_POLL_INTERVAL_MS } from '../../src/config/network';
 import type { AlertPage } from '../../src/stores/api/generatedApi';
 import { fakeAppState, renderSubscribedApp, waitForNotification } from '../support/notifications';
@@ -86,6 +87,19 @@ describe('push delivery', () => {
     expect(displaySpy.mock.calls).toEqual([[expect.objectContaining({ kind: 'warning' })]]);
   });
 
+  it('collects a message by background fetch before the storage has been read', async () => {
+    const { phone, raiseWarning } = await renderAppWithMotor();
+    screen.unmount();
+    await raiseWarning();
+    const backgroundFetch = createFakeBackgroundFetch();
+    jest.spyOn(phone.storage, 'getItem').mockReturnValue(new Promise(() => undefined));
+    renderApp({ ...phone, backgroundFetch });
+
+    await backgroundFetch.runTask();
+
+    expect(phone.notifications.getDisplayedMessages()).toMatchObject([{ kind: 'warning' }]);
+  });
+
   it('retries the registration after the keychain was locked', async () => {
     const organisation = await control.createOrganisation();
     const phone = createPhone();
@@ -156,6 +170,21 @@ describe('a tap on a notification', () => {
         { id: message.alertId, acknowledgedBy: organisation.user.id },
       ]);
     });
+  });
+
+  it('closes a dialog that was opened for another motor', async () => {
+    const { organisation, phone } = await renderSubscribedApp({
+      motors: [{ name: MOTOR_NAME }, { name: 'Pump' }],
+    });
+    await pressText(MOTOR_NAME);
+    await pressButton('Enter repair mode');
+    await screen.findByTestId('dialog');
+    const motorId = organisation.getMotorId('Pump');
+
+    act(() => phone.notifications.pressMessage({ id: 'message', motorId, alertId: null }));
+
+    expect(await screen.findByRole('heading', { name: 'Pump' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen();
   });
 
   it('opens the motor of a message that has no alert', async () => {

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import motorDetailText from '../../src/localization/en/motorDetail.json';
 import { submitMotorUpdate } from '../builders/writes';
+import { startFaultProxy } from '../support/faultProxy';
 import { control, createPhone, openStore, signInOnPhone } from '../support/phone';
 import {
   openTab,
@@ -64,12 +66,25 @@ describe('after a cold start with the server unreachable', () => {
     expect(await screen.findByText(/limit/)).toBeVisible();
   });
 
+  it('adds the date to a last sync that was not today', async () => {
+    const { user } = await control.createOrganisation();
+    const phone = createPhone();
+    await signInOnPhone(phone, user);
+    const lastSyncedAtMs = new Date(2025, 2, 14, 9, 30).getTime();
+    await phone.storage.setItem('rotorvia:connectivity', JSON.stringify({ lastSyncedAtMs }));
+    await phone.connectivity.setServerReachable(false);
+
+    renderApp(phone);
+
+    expect(await screen.findByText('Last synced 14 Mar, 09:30')).toBeVisible();
+  });
+
   it('hides the bar when the server returns, with no event from the OS', async () => {
     const { phone } = await restartOffline();
 
     await phone.connectivity.setServerReachable(true);
 
-    await waitFor(() => expect(screen.queryByText(/^Last synced/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Last synced/)).not.toBeOnTheScreen());
   });
 });
 
@@ -100,7 +115,24 @@ describe('sync bar', () => {
 
     await pressButton('Dismiss');
 
-    await waitFor(() => expect(screen.queryByText('1 change not saved')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 change not saved')).not.toBeOnTheScreen());
+  });
+});
+
+describe('with the motor list failing and nothing cached', () => {
+  it('shows the error on the motor that a notification opens', async () => {
+    const organisation = await control.createOrganisation(FAN_FIXTURE);
+    const proxy = await startFaultProxy(organisation.apiUrl);
+    const phone = { ...createPhone(), apiUrl: proxy.url };
+    const fault = { status: 500, body: { code: 'internal_error' } };
+    proxy.setFaultChooser(({ route }) => (route === 'GET /motors' ? fault : undefined));
+    await signInOnPhone(phone, organisation.user);
+    const motorId = organisation.getMotorId('Tower fan 1');
+    phone.notifications.pressMessage({ id: 'message', motorId, alertId: null });
+
+    renderApp(phone);
+
+    expect(await screen.findByText(motorDetailText.loadFailed)).toBeVisible();
   });
 });
 

@@ -134,7 +134,7 @@ describe('Sign out', () => {
 
     await pressDialogButton('Stay signed in');
 
-    await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
     expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
   });
 
@@ -152,7 +152,7 @@ describe('Sign out', () => {
 
     await phone.connectivity.setOnline(true);
 
-    await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 });

@@ -8,8 +8,8 @@ export type Fault =
   | 'lose_response'
   | 'expire_token'
   | { status: number; body?: object | string }
-  /** Forwards the request, and holds its response until the promise resolves. */
-  | { holdUntil: Promise<unknown> };
+  /** Forwards the request, and holds its response until `hold` resolves. */
+  | { hold: () => Promise<void> };
 
 export interface ProxiedRequest {
   /** Such as `PATCH /me`. */
@@ -56,7 +56,7 @@ export async function startFaultProxy(apiUrl: string) {
     const upstream = await forwardRequest(apiUrl, request, fault).catch(() => null);
     proxied.serverStatus = upstream?.status;
     if (upstream === null || fault === 'lose_response') return response.destroy();
-    if (typeof fault === 'object') await fault.holdUntil;
+    if (typeof fault === 'object') await fault.hold();
     return response.writeHead(upstream.status, upstream.headers).end(upstream.body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -68,6 +68,13 @@ export async function startFaultProxy(apiUrl: string) {
     getRequests: (route: string) => requests.filter((request) => request.route === route),
     setFaultChooser(chooser: typeof chooseFault) {
       chooseFault = chooser;
+    },
+    /** Holds the next response for `route`. Resolves, once held, to the function that releases it. */
+    holdNextResponse(route: string) {
+      return new Promise<() => void>((resolve) => {
+        const faults: Fault[] = [{ hold: () => new Promise<void>((release) => resolve(release)) }];
+        chooseFault = (request) => (request.route === route ? faults.shift() : undefined);
+      });
     },
     /** Applies `faults`, in order, to the next requests for `route`. Replaces the chooser. */
     injectFaults(faultsByRoute: Record<string, Fault[]>) {

@@ -26,8 +26,7 @@ export async function openStore(phone: AppServices) {
 
 /** Leaves `phone` as it is after `user` has signed in and closed the app. */
 export async function signInOnPhone(phone: AppServices, user: { email: string; password: string }) {
-  const { store, persistor } = await openStore(phone);
+  const { store } = await openStore(phone);
   const failure = await store.dispatch(signIn({ email: user.email, password: user.password }));
   if (failure) throw new Error(`Sign-in as ${user.email} failed: ${JSON.stringify(failure)}`);
-  await persistor.flush();
 }

@@ -34,9 +34,10 @@ export function NotificationToggles() {
       </RowGroup>
     );
   }
-  if (error)
+  if (error) {
     return (
       <LoadErrorBanner title={t('notifications.loadFailed')} error={error} onRetry={refresh} />
     );
+  }
   return <ListSkeleton rowCount={NOTIFICATION_TOGGLES.length} />;
 }

@@ -43,6 +43,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       password: string().required(t('password.required')),
     }),
     async onSubmit({ email, password }) {
+      // A repeated failure is then displayed and announced again.
+      setFailure(null);
       // The server keeps the phone's language for a user who has not chosen one.
       const language = resolveLanguage(services.getLanguageTags());
       setFailure(await dispatch(signIn({ email: email.trim(), password, language })));

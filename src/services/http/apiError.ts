@@ -8,8 +8,9 @@ export type ApiError =
 
 export const NETWORK_ERROR: ApiError = { kind: 'network' };
 
-const REQUEST_TIMEOUT_STATUS = 408;
-const TOO_MANY_REQUESTS_STATUS = 429;
+/** Request Timeout and Too Many Requests. */
+const RETRYABLE_CLIENT_STATUSES = [408, 429];
+const MIN_SERVER_ERROR_STATUS = 500;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 export function toApiError(error: unknown): ApiError {
@@ -25,10 +26,6 @@ export function asApiError(error: object): ApiError {
   return 'kind' in error ? (error as ApiError) : NETWORK_ERROR;
 }
 
-export function hasStatus(error: ApiError | undefined, status: number): boolean {
-  return error?.kind === 'http' && error.status === status;
-}
-
 /** True when the server itself says that the requested record does not exist. */
 export function isNotFound(error: object | undefined): boolean {
   return error !== undefined && 'code' in error && error.code === 'not_found';
@@ -41,10 +38,8 @@ export function isServerUnreachable(error: ApiError): boolean {
 
 /** True when repeating the same request later can succeed. */
 export function isRetryable(error: ApiError): boolean {
+  if (error.kind === 'network' || isServerUnreachable(error)) return true;
   return (
-    isServerUnreachable(error) ||
-    hasStatus(error, REQUEST_TIMEOUT_STATUS) ||
-    hasStatus(error, TOO_MANY_REQUESTS_STATUS) ||
-    (error.kind === 'http' && error.status >= 500)
+    error.status >= MIN_SERVER_ERROR_STATUS || RETRYABLE_CLIENT_STATUSES.includes(error.status)
   );
 }

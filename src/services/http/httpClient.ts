@@ -1,7 +1,7 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../../config/network';
 import type { RefreshTokensApiResponse } from '../../stores/api/generatedApi';
-import { hasStatus, toApiError } from './apiError';
+import { toApiError } from './apiError';
 import type { SessionTokens, TokenStore } from './tokenStore';
 
 /** The user has no usable tokens and must sign in again. */
@@ -13,15 +13,19 @@ export interface HttpClient {
   sendAsUser(userId: string, request: AxiosRequestConfig): Promise<AxiosResponse>;
 }
 
-const NOT_MODIFIED_STATUS = 304;
+export const NOT_MODIFIED_STATUS = 304;
+const UNAUTHORIZED_STATUS = 401;
 
+/** True for a 401 from the server itself, not from a proxy. */
 function isUnauthorized(error: unknown): boolean {
   const apiError = toApiError(error);
-  return apiError.kind === 'http' && hasStatus(apiError, 401) && apiError.code !== null;
+  return (
+    apiError.kind === 'http' && apiError.status === UNAUTHORIZED_STATUS && apiError.code !== null
+  );
 }
 
-export function createHttpClient(apiUrl: string, tokenStore: TokenStore): HttpClient {
-  const http = axios.create({
+export function createServerAxios(apiUrl: string): AxiosInstance {
+  return axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     // A captive portal answers 200 with HTML, which must not pass for the server's response.
@@ -29,6 +33,10 @@ export function createHttpClient(apiUrl: string, tokenStore: TokenStore): HttpCl
     transitional: { silentJSONParsing: false },
     validateStatus: (status) => (status >= 200 && status < 300) || status === NOT_MODIFIED_STATUS,
   });
+}
+
+export function createHttpClient(apiUrl: string, tokenStore: TokenStore): HttpClient {
+  const http = createServerAxios(apiUrl);
   let pendingRefresh: Promise<void> | null = null;
 
   async function getUserTokens(userId: string): Promise<SessionTokens> {

@@ -1,8 +1,10 @@
-import axios from 'axios';
+import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 import { REQUEST_TIMEOUT_MS } from '../../config/network';
 import { getRetryDelayMs } from '../../models/retryDelay';
+import { MS_PER_SECOND } from '../../models/time';
 import type { ReceivePushMessagesApiResponse } from '../../stores/api/generatedApi';
+import { createServerAxios } from '../http/httpClient';
 import type { KeychainService } from '../interfaces/keychain';
 import type { PushGateway, PushMessageHandler } from '../interfaces/pushGateway';
 import { sleep } from '../sleep';
@@ -22,6 +24,9 @@ export function createServerPushGateway({
   apiUrl,
   keychain,
 }: ServerPushGatewayOptions): PushGateway {
+  const http = createServerAxios(apiUrl);
+  // Android runs background fetch in the foreground too, and two requests would get the same message.
+  const requestMutex = new Mutex();
   /** Handled messages whose acknowledgement has not reached the server yet. */
   const unacknowledgedIds = new Set<string>();
 
@@ -36,12 +41,12 @@ export function createServerPushGateway({
       throw new Error('The keychain holds no pushToken; call register first');
     }
     const acknowledgedIds = [...unacknowledgedIds];
-    const { data } = await axios.post<ReceivePushMessagesApiResponse>(
-      `${apiUrl}/push-messages/receive`,
+    const { data } = await http.post<ReceivePushMessagesApiResponse>(
+      '/push-messages/receive',
       { acknowledgedIds, waitSeconds },
       {
         headers: { Authorization: `Bearer ${pushToken}` },
-        timeout: waitSeconds * 1000 + REQUEST_TIMEOUT_MS,
+        timeout: waitSeconds * MS_PER_SECOND + REQUEST_TIMEOUT_MS,
         signal,
       },
     );
@@ -63,7 +68,7 @@ export function createServerPushGateway({
     let failureCount = 0;
     while (!signal.aborted) {
       try {
-        await receiveMessages(handler, LONG_POLL_SECONDS, signal);
+        await requestMutex.runExclusive(() => receiveMessages(handler, LONG_POLL_SECONDS, signal));
         failureCount = 0;
       } catch {
         failureCount += 1;
@@ -94,11 +99,12 @@ export function createServerPushGateway({
       return () => controller.abort();
     },
     async fetchMessages(handler) {
-      let messageCount = (await keychain.getSecret('pushToken')) === null ? 0 : 1;
+      if ((await keychain.getSecret('pushToken')) === null) return;
       // The last request returns nothing and acknowledges the messages before it.
-      while (messageCount > 0) {
-        messageCount = await receiveMessages(handler, 0);
-      }
+      let messageCount: number;
+      do {
+        messageCount = await requestMutex.runExclusive(() => receiveMessages(handler, 0));
+      } while (messageCount > 0);
     },
   };
 }

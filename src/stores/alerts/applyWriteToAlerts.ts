@@ -16,6 +16,12 @@ export function applyWriteToAlerts(alerts: Alert[], write: QueuedWrite): Alert[]
           acknowledgedAt: write.createdAt,
         }),
       );
+    case 'updateMotor':
+      return updateRecords(
+        alerts,
+        (alert) => alert.motorId === write.args.id,
+        (alert) => ({ ...alert, motorName: write.args.motorUpdate.name ?? alert.motorName }),
+      );
     case 'deleteMotor':
       return alerts.filter((alert) => alert.motorId !== write.args.id);
     default:

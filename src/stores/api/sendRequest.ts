@@ -1,12 +1,16 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import {
   isServerUnreachable,
   NETWORK_ERROR,
   toApiError,
   type ApiError,
 } from '../../services/http/apiError';
-import { SessionExpiredError, type HttpClient } from '../../services/http/httpClient';
+import {
+  NOT_MODIFIED_STATUS,
+  SessionExpiredError,
+  type HttpClient,
+} from '../../services/http/httpClient';
 import {
   readSucceeded,
   selectIsOnSetupNetwork,
@@ -37,6 +41,8 @@ export interface RequestContext {
 
 export type SendRequest = (request: ApiRequest, context: RequestContext) => Promise<ApiResult>;
 
+type RequestConfig = AxiosRequestConfig & { url: string };
+
 /** The whole-organisation lists, which are worth revalidating with an ETag. */
 const CONDITIONAL_URLS = ['/motors', '/sensors', '/hierarchy'];
 
@@ -44,20 +50,13 @@ export function createRequestSender(httpClient: HttpClient): SendRequest {
   let completedWriteCount = 0;
   const listResponses = new Map<string, { userId: string; etag: string; data: unknown }>();
 
-  async function readResource(userId: string, config: AxiosRequestConfig & { url: string }) {
+  async function fetchResource(userId: string, config: RequestConfig): Promise<unknown> {
     const entry = listResponses.get(config.url);
     const cachedList = entry?.userId === userId ? entry : undefined;
     const headers = { 'If-None-Match': cachedList?.etag };
+    const response = await httpClient.sendAsUser(userId, { ...config, headers });
 
-    // A response that overlaps one of our writes may predate it, and would undo it on screen.
-    let response: AxiosResponse;
-    let writeCountAtStart: number;
-    do {
-      writeCountAtStart = completedWriteCount;
-      response = await httpClient.sendAsUser(userId, { ...config, headers });
-    } while (writeCountAtStart !== completedWriteCount);
-
-    if (cachedList && response.status === 304) return cachedList.data;
+    if (cachedList && response.status === NOT_MODIFIED_STATUS) return cachedList.data;
     const { etag } = response.headers;
     if (typeof etag === 'string' && CONDITIONAL_URLS.includes(config.url)) {
       listResponses.set(config.url, { userId, etag, data: response.data });
@@ -65,7 +64,15 @@ export function createRequestSender(httpClient: HttpClient): SendRequest {
     return response.data;
   }
 
-  async function writeResource(userId: string | null, config: AxiosRequestConfig) {
+  /** Repeats a read that overlaps one of our writes: its data, or its 404, may predate the write. */
+  async function readResource(userId: string, config: RequestConfig): Promise<unknown> {
+    const writeCountAtStart = completedWriteCount;
+    const request = fetchResource(userId, config);
+    await Promise.allSettled([request]);
+    return writeCountAtStart === completedWriteCount ? request : readResource(userId, config);
+  }
+
+  async function writeResource(userId: string | null, config: RequestConfig) {
     const response = await (userId === null
       ? httpClient.sendAnonymously(config)
       : httpClient.sendAsUser(userId, config));

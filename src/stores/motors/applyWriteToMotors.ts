@@ -37,27 +37,40 @@ function buildNewMotor({ args, author, createdAt }: QueuedWrite<'createMotor'>):
   };
 }
 
+function addDuration(timestamp: string, durationMs: number): string {
+  return new Date(Date.parse(timestamp) + durationMs).toISOString();
+}
+
 function startStage(motor: Motor, stage: 'quick' | 'predictive', startedAt: string): Motor {
   const durationMs = stage === 'quick' ? QUICK_STAGE_DURATION_MS : PREDICTIVE_STAGE_DURATION_MS;
-  const stageEtaAt = new Date(Date.parse(startedAt) + durationMs).toISOString();
   return {
     ...motor,
     status: 'learning',
     learningStage: stage,
     stageStartedAt: startedAt,
-    stageEtaAt,
+    stageEtaAt: addDuration(startedAt, durationMs),
+  };
+}
+
+function endRepair(motor: Motor, endedAt: string): Motor {
+  const durationMs = Math.max(
+    0,
+    Date.parse(endedAt) - Date.parse(motor.repairStartedAt ?? endedAt),
+  );
+  return {
+    ...motor,
+    status: motor.statusAfterRepair ?? motor.status,
+    statusAfterRepair: null,
+    repairStartedAt: null,
+    stageEtaAt: motor.stageEtaAt && addDuration(motor.stageEtaAt, durationMs),
   };
 }
 
 function setRepairMode(motor: Motor, { args, createdAt }: QueuedWrite<'setRepairMode'>): Motor {
-  if (args.repairModeUpdate.enabled === (motor.status === 'repair')) return motor;
-  return motor.status === 'repair'
-    ? {
-        ...motor,
-        status: motor.statusAfterRepair ?? motor.status,
-        statusAfterRepair: null,
-        repairStartedAt: null,
-      }
+  const isInRepair = motor.status === 'repair';
+  if (args.repairModeUpdate.enabled === isInRepair) return motor;
+  return isInRepair
+    ? endRepair(motor, createdAt)
     : { ...motor, status: 'repair', statusAfterRepair: motor.status, repairStartedAt: createdAt };
 }
 

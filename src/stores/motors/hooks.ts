@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { FAST_POLL_INTERVAL_MS } from '../../config/network';
 import { isNotFound } from '../../services/http/apiError';
 import { api } from '../api/api';
@@ -24,10 +25,13 @@ function isAwaitingFirstReading(motor: Motor | undefined): boolean {
 export function useMotor(motorId: string): RemoteMotor {
   const motor = useAppSelector((state) => selectMotor(state, motorId));
   const detail = useAppSelector((state) => selectMotorDetail(state, motorId));
-  const query = api.endpoints.getMotor.useQuery(
-    { id: motorId },
-    useLiveQueryOptions(isAwaitingFirstReading(motor) ? FAST_POLL_INTERVAL_MS : undefined),
+  const hasList = useAppSelector((state) => selectMotors(state) !== undefined);
+  const options = useLiveQueryOptions(
+    isAwaitingFirstReading(motor) ? FAST_POLL_INTERVAL_MS : undefined,
   );
+  const query = api.endpoints.getMotor.useQuery({ id: motorId }, options);
+  // The motor is read from the list, so until that is cached, its request gives the error to show.
+  const listQuery = api.endpoints.listMotors.useQuery(hasList ? skipToken : undefined, options);
   const isDeleted = motor === undefined && isNotFound(query.error);
-  return { ...useRemoteData(motor, query), detail, isDeleted };
+  return { ...useRemoteData(motor, hasList ? query : listQuery), detail, isDeleted };
 }

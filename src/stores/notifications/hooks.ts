@@ -2,13 +2,11 @@ import { useEffect } from 'react';
 import { selectCanPoll } from '../api/useRemoteData';
 import { selectIsServerReachable } from '../connectivity/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../hooks';
-import { useServices } from '../../services/ServicesContext';
-import { fetchMissedPushMessages, receivePushMessagesUntilAborted } from './pushThunks';
+import { receivePushMessagesUntilAborted } from './pushThunks';
 
-/** Receives push messages at once in the foreground, and by background fetch otherwise. */
+/** Receives push messages while the app is in the foreground. */
 export function usePushDelivery(): void {
   const dispatch = useAppDispatch();
-  const { backgroundFetch } = useServices();
   // Depending on reachability restarts the subscription on reconnection, without its backoff.
   const canSubscribe = useAppSelector(
     (state) => selectCanPoll(state) && selectIsServerReachable(state),
@@ -20,8 +18,4 @@ export function usePushDelivery(): void {
     void dispatch(receivePushMessagesUntilAborted(controller.signal));
     return () => controller.abort();
   }, [canSubscribe, dispatch]);
-
-  useEffect(() => {
-    void backgroundFetch.scheduleTask(() => dispatch(fetchMissedPushMessages()));
-  }, [backgroundFetch, dispatch]);
 }

@@ -1,6 +1,7 @@
 import { getRetryDelayMs } from '../../models/retryDelay';
+import { requestPushRegistration } from '../../services/http/authRequests';
 import { sleep } from '../../services/sleep';
-import { api, refreshServerData } from '../api/api';
+import { refreshServerData } from '../api/api';
 import type { PushMessage } from '../api/generatedApi';
 import { selectIsOnSetupNetwork } from '../connectivity/connectivitySlice';
 import { selectSignedInUserId } from '../session/sessionSlice';
@@ -13,22 +14,13 @@ function receivePushMessage(message: PushMessage): AppThunk<Promise<void>> {
   };
 }
 
-/**
- * Resolves to whether the server has this phone's token. The request bypasses the write queue,
- * because the token is a credential of the current sign-in and must not be persisted there.
- */
+/** Resolves to whether the server has this phone's token. A credential never enters the queue. */
 function savePushToken(signal: AbortSignal): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (_dispatch, getState, { services, httpClient }) => {
+    const userId = selectSignedInUserId(getState());
     const pushToken = await services.pushGateway.register();
-    if (pushToken === null || signal.aborted) return false;
-
-    const result = await dispatch(
-      api.endpoints.updateNotificationPrefs.initiate(
-        { notificationPrefsUpdate: { pushToken } },
-        { track: false },
-      ),
-    );
-    return result.data !== undefined;
+    if (userId === null || pushToken === null || signal.aborted) return false;
+    return requestPushRegistration(httpClient, userId, pushToken);
   };
 }
 
@@ -49,12 +41,10 @@ export function receivePushMessagesUntilAborted(signal: AbortSignal): AppThunk<P
   };
 }
 
-/** The background fetch task. */
+/** The background fetch task. It needs only the push token, so it can precede rehydration. */
 export function fetchMissedPushMessages(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    const state = getState();
-    if (selectSignedInUserId(state) === null || selectIsOnSetupNetwork(state)) return;
-
+    if (selectIsOnSetupNetwork(getState())) return;
     await services.pushGateway.fetchMessages((message) => dispatch(receivePushMessage(message)));
   };
 }

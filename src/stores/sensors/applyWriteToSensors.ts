@@ -2,6 +2,9 @@ import type { Sensor } from '../api/generatedApi';
 import { removeRecord, updateRecord, updateRecords } from '../records';
 import type { QueuedWrite } from '../writeQueue/write';
 
+const SAMPLE_INTERVAL_MIN = 60;
+const REPAIR_SAMPLE_INTERVAL_MIN = 1440;
+
 function unpairSensors(sensors: Sensor[], isMatch: (sensor: Sensor) => boolean): Sensor[] {
   return updateRecords(
     sensors,
@@ -12,6 +15,7 @@ function unpairSensors(sensors: Sensor[], isMatch: (sensor: Sensor) => boolean):
       paired: false,
       commissionStep: 'motor',
       mountedAt: null,
+      sampleIntervalMin: SAMPLE_INTERVAL_MIN,
     }),
   );
 }
@@ -41,6 +45,15 @@ export function applyWriteToSensors(sensors: Sensor[], write: QueuedWrite): Sens
         (sensor) => sensor.id === write.args.id && sensor.commissionStep === 'mount',
         (sensor) => ({ ...sensor, commissionStep: 'done', mountedAt: write.createdAt }),
       );
+    case 'setRepairMode': {
+      const { enabled } = write.args.repairModeUpdate;
+      const sampleIntervalMin = enabled ? REPAIR_SAMPLE_INTERVAL_MIN : SAMPLE_INTERVAL_MIN;
+      return updateRecords(
+        sensors,
+        (sensor) => sensor.motorId === write.args.id,
+        (sensor) => ({ ...sensor, sampleIntervalMin }),
+      );
+    }
     case 'removeSensor':
       return removeRecord(sensors, write.args.id);
     default:

@@ -27,7 +27,7 @@ export type SignInFailure = ApiError | { kind: 'keychain' };
 
 /** Resolves to null on success. */
 export function signIn(credentials: Credentials): AppThunk<Promise<SignInFailure | null>> {
-  return async (dispatch, getState, { httpClient, tokenStore }) => {
+  return async (dispatch, getState, { httpClient, tokenStore, flushState }) => {
     const response = await requestLogin(httpClient, credentials);
     if ('kind' in response) return response;
 
@@ -41,6 +41,7 @@ export function signIn(credentials: Credentials): AppThunk<Promise<SignInFailure
       return { kind: 'keychain' };
     }
     dispatch(signedIn(user));
+    await flushState();
     return null;
   };
 }

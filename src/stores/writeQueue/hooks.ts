@@ -30,11 +30,7 @@ export function useSubmitWrite(): (request: WriteRequest) => Promise<boolean> {
   );
 }
 
-/** Returns the ids of the records that have an unsent write. */
-export function usePendingIds(): ReadonlySet<string> {
-  return useAppSelector(selectPendingIds);
-}
-
+/** True while the record has an unsent write. */
 export function useIsPending(recordId: string | null | undefined): boolean {
   return useAppSelector((state) => !!recordId && selectPendingIds(state).has(recordId));
 }

@@ -1,3 +1,4 @@
+import type { DataTag } from '../api/baseApi';
 import type * as Api from '../api/generatedApi';
 
 /** The arguments of every operation that goes through the queue. */
@@ -56,6 +57,19 @@ export function getWriteRecordIds(write: QueuedWrite): string[] {
       return [write.author.id];
     default:
       return [write.args.id];
+  }
+}
+
+/** Returns the tag of the queries to refetch after `write`. The full lists are costly to fetch. */
+export function getAffectedTag(write: QueuedWrite): DataTag {
+  switch (write.operation) {
+    case 'updateCurrentUser':
+    case 'updateNotificationPrefs':
+      return 'Account';
+    case 'acknowledgeAlert':
+      return 'Alerts';
+    default:
+      return 'ServerData';
   }
 }
 

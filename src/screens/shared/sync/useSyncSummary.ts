@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/Icon';
