@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { MotorFixture } from '../../dev/control/fixtureSchema';
 import { fetchMotors, openMotorEditor, openNewMotorForm } from '../support/motorForm';
 import { fillField, pressButton, pressDialogButton, pressText } from '../support/renderApp';
@@ -129,6 +129,18 @@ describe('editing a motor', () => {
 });
 
 describe('leaving the form', () => {
+  it('leads back to Motors after a colleague has deleted the motor', async () => {
+    const { organisation, phone } = await openMotorEditor({ motors: [FAN] });
+    await organisation.technicianApi.delete(`/motors/${organisation.getMotorId(FAN.name)}`);
+    // Reconnecting refreshes the screen.
+    await act(() => phone.connectivity.setOnline(false));
+    await act(() => phone.connectivity.setOnline(true));
+
+    await pressButton('Back to Motors');
+
+    expect(await screen.findByRole('heading', { name: 'No motors yet' })).toBeOnTheScreen();
+  });
+
   it('asks nothing when no field has changed', async () => {
     await openNewMotorForm();
 
