@@ -110,6 +110,23 @@ describe('FFT', () => {
     expect(getRows('highest-peaks')[0]).toHaveAccessibleName('25.0 Hz, 1.00× speed, 6.24 mm/s');
   });
 
+  it('opens velocity on the first ten orders', async () => {
+    await openTab('FFT');
+
+    await selectOption('Velocity');
+
+    expect(screen.getByLabelText('Showing 0 Hz to 250 Hz')).toBeOnTheScreen();
+  });
+
+  it('shows velocity up to half the sample rate with "Show all"', async () => {
+    await openTab('FFT');
+    await selectOption('Velocity');
+
+    await pressButton('Show all');
+
+    expect(getDrawnLabels('chart-x-tick').at(-1)).toBe('4,096');
+  });
+
   it('shows velocity in in/s to a user with imperial units', async () => {
     await openTab('FFT', TONE_CAPTURE, { units: 'imperial' });
 

@@ -182,6 +182,22 @@ describe('after a cold start with no network', () => {
     expect(await screen.findByTestId('chart-value')).toHaveTextContent('2.47 mm/s');
   });
 
+  it('shows 7 days from the cached 30', async () => {
+    await reopenOffline();
+
+    await selectOption('7 days');
+
+    expect(await screen.findByTestId('chart-value')).toHaveTextContent('2.47 mm/s');
+  });
+
+  it('does not present the cached 30 days as 90', async () => {
+    await reopenOffline();
+
+    await selectOption('90 days');
+
+    expect(await screen.findByText("Couldn't load the chart")).toBeOnTheScreen();
+  });
+
   it('shows the FFT although its tab was never opened', async () => {
     await reopenOffline();
 

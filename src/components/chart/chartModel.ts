@@ -27,7 +27,7 @@ export interface Readout {
 export interface ChartModel {
   series: Series;
   limits: ViewportLimits;
-  /** The view when the chart opens. The whole axis by default. */
+  /** The view until the user zooms or pans. The whole axis by default. */
   initialViewport?: NumericRange;
   xAxis: {
     title: string;

@@ -10,8 +10,8 @@ import {
 import type { ChartModel } from './chartModel';
 
 interface ChartView {
-  /** Null shows the whole axis, also after it grows. */
-  viewport: NumericRange | null;
+  /** The named viewports follow the model when it changes. */
+  viewport: NumericRange | 'initial' | 'whole';
   /** An x value rather than an index, so that it survives new data. Null is automatic. */
   cursorX: number | null;
 }
@@ -25,21 +25,27 @@ export interface ChartActions {
   reset(): void;
 }
 
+function resolveViewport({ viewport }: ChartView, model: ChartModel): NumericRange {
+  const { limits, initialViewport = limits.bounds } = model;
+  if (viewport === 'whole') return limits.bounds;
+  return clampViewport(viewport === 'initial' ? initialViewport : viewport, limits);
+}
+
 /** Holds the visible range and the cursor. `actions` changes only with `model`. */
 export function useChartView(model: ChartModel) {
-  const [view, setView] = useState<ChartView>({
-    viewport: model.initialViewport ?? null,
-    cursorX: null,
-  });
+  const [view, setView] = useState<ChartView>({ viewport: 'initial', cursorX: null });
 
   const actions = useMemo((): ChartActions => {
     const { limits, series } = model;
 
     function updateView(getChanges: (viewport: NumericRange) => Partial<ChartView>) {
       setView((current) => {
-        const currentViewport = clampViewport(current.viewport ?? limits.bounds, limits);
-        const { viewport, cursorX } = { ...current, ...getChanges(currentViewport) };
-        return { cursorX, viewport: viewport && canZoomOut(viewport, limits) ? viewport : null };
+        const { viewport, cursorX } = {
+          ...current,
+          ...getChanges(resolveViewport(current, model)),
+        };
+        const isWholeAxis = typeof viewport === 'object' && !canZoomOut(viewport, limits);
+        return { cursorX, viewport: isWholeAxis ? 'whole' : viewport };
       });
     }
 
@@ -57,10 +63,9 @@ export function useChartView(model: ChartModel) {
           return { cursorX: getPoint(series, index).x };
         }),
       show: (viewport, cursorX) => updateView(() => ({ viewport, cursorX })),
-      reset: () => setView({ viewport: null, cursorX: null }),
+      reset: () => setView({ viewport: 'whole', cursorX: null }),
     };
   }, [model]);
 
-  const viewport = clampViewport(view.viewport ?? model.limits.bounds, model.limits);
-  return { viewport, cursorX: view.cursorX, actions };
+  return { viewport: resolveViewport(view, model), cursorX: view.cursorX, actions };
 }

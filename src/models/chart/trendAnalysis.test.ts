@@ -1,7 +1,7 @@
 import { buildTrendReading } from '../../../test/builders/signals';
 import type { Alert, MotorTimeline } from '../../stores/api/generatedApi';
 import { MS_PER_HOUR } from '../time';
-import { analyseTrend } from './trendAnalysis';
+import { analyseTrend, cropTrendData } from './trendAnalysis';
 
 const slowMode = { baselineMmS: 1, rpm: 980, loadPct: 50 };
 const readings = [buildTrendReading(1), buildTrendReading(2, { ...slowMode, vibRmsMmS: 1.1 })];
@@ -59,5 +59,37 @@ describe('analyseTrend', () => {
     const { events } = analyseTrend(readings, { ...timeline, alerts });
 
     expect(events.alerts.map((alert) => alert.kind)).toEqual(['warningAlert', 'sensorAlert']);
+  });
+});
+
+describe('cropTrendData', () => {
+  const threeDays: MotorTimeline = { ...timeline, to: '1970-01-04T00:00:00Z' };
+
+  it('keeps the readings of the last days', () => {
+    const trend = { readings: [buildTrendReading(47), buildTrendReading(48)], timeline: threeDays };
+
+    expect(cropTrendData(trend, 1).readings).toEqual([buildTrendReading(48)]);
+  });
+
+  it('shortens the period', () => {
+    const cropped = cropTrendData({ readings, timeline: threeDays }, 1);
+
+    expect(cropped.timeline.from).toBe('1970-01-03T00:00:00.000Z');
+  });
+
+  it('drops earlier alerts', () => {
+    const trend = { readings, timeline: { ...threeDays, alerts: [buildAlert('vibRmsMmS')] } };
+
+    expect(cropTrendData(trend, 1).timeline.alerts).toEqual([]);
+  });
+
+  it('keeps only the repairs that reach into the period', () => {
+    const endedRepair = { startedAt: '1970-01-01T00:00:00Z', endedAt: '1970-01-02T00:00:00Z' };
+    const openRepair = { startedAt: '1970-01-02T12:00:00Z', endedAt: null };
+    const repairPeriods = [endedRepair, openRepair];
+
+    const cropped = cropTrendData({ readings, timeline: { ...threeDays, repairPeriods } }, 1);
+
+    expect(cropped.timeline.repairPeriods).toEqual([openRepair]);
   });
 });

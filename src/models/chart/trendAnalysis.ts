@@ -1,4 +1,5 @@
 import type { MotorTimeline } from '../../stores/api/generatedApi';
+import { MS_PER_DAY } from '../time';
 import type { Series } from './series';
 import {
   buildLimitSpans,
@@ -18,6 +19,27 @@ export interface TrendAnalysis {
   limitSpans: LimitSpan[];
   statistics: TrendStatistics | null;
   events: TrendEvents;
+}
+
+export interface TrendData {
+  readings: TrendReading[];
+  timeline: MotorTimeline;
+}
+
+/** The last `days` of a longer period. */
+export function cropTrendData({ readings, timeline }: TrendData, days: number): TrendData {
+  const fromMs = Date.parse(timeline.to) - days * MS_PER_DAY;
+  return {
+    readings: readings.filter(({ takenAtMs }) => takenAtMs >= fromMs),
+    timeline: {
+      from: new Date(fromMs).toISOString(),
+      to: timeline.to,
+      alerts: timeline.alerts.filter(({ createdAt }) => Date.parse(createdAt) >= fromMs),
+      repairPeriods: timeline.repairPeriods.filter(
+        ({ endedAt }) => Date.parse(endedAt ?? timeline.to) >= fromMs,
+      ),
+    },
+  };
 }
 
 /** With a `mode`, only its readings are kept, so that one set of limits applies to them all. */

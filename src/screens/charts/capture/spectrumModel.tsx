@@ -29,6 +29,8 @@ interface SpectrumModel extends ChartModel {
 const CURSOR_SNAP_RADIUS = 10;
 /** Below this order a second decimal tells a bearing tone (3.05×) from a harmonic (3.00×). */
 const MAX_PRECISE_ORDER = 20;
+/** Velocity peaks lie in the first orders, which the whole axis would draw as one line. */
+const INITIAL_VELOCITY_ORDER_COUNT = 10;
 
 export function createSpectrumModel(
   { spectrum, nyquistHz, binWidthHz, shaftFrequencyHz, peakIndices }: SpectrumAnalysis,
@@ -71,6 +73,10 @@ export function createSpectrumModel(
       bounds: { min: 0, max: nyquistHz },
       minSpan: MIN_VISIBLE_INTERVAL_COUNT * binWidthHz,
     },
+    initialViewport:
+      options.quantity === 'velocity' && shaftFrequencyHz !== null
+        ? { min: 0, max: INITIAL_VELOCITY_ORDER_COUNT * shaftFrequencyHz }
+        : undefined,
     xAxis: {
       title: t('spectrum.xAxis'),
       generateTicks: createLinearTickGenerator(format.formatCompactNumber),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useReadings, useTimeline } from '../../../stores/charts/hooks';
+import { TREND_PERIODS_IN_DAYS, useTrend } from '../../../stores/charts/hooks';
 import { ChartLoadState, ChartPlaceholder } from '../ChartPlaceholder';
 import { TrendChart } from './TrendChart';
 
@@ -12,24 +12,17 @@ interface TrendTabProps {
   onChangeDays: (days: number) => void;
 }
 
-const PERIODS_IN_DAYS = [7, 30, 90];
 export const DEFAULT_TREND_DAYS = 30;
 
 export function TrendTab({ motorId, days, onChangeDays }: TrendTabProps) {
   const { t } = useTranslation('charts');
-  const readings = useReadings(motorId, days);
-  const timeline = useTimeline(motorId, days);
+  const trend = useTrend(motorId, days);
   const [modeBaselineMmS, setModeBaselineMmS] = useState<number>();
-
-  function refresh() {
-    readings.refresh();
-    timeline.refresh();
-  }
 
   const periodPicker = (
     <SegmentedControl
       accessibilityLabel={t('trend.period')}
-      options={PERIODS_IN_DAYS.map((value) => ({
+      options={TREND_PERIODS_IN_DAYS.map((value) => ({
         value,
         label: t('trend.days', { count: value }),
       }))}
@@ -38,8 +31,8 @@ export function TrendTab({ motorId, days, onChangeDays }: TrendTabProps) {
     />
   );
 
-  if (readings.data?.length === 0) {
-    const longerDays = PERIODS_IN_DAYS.find((periodDays) => periodDays > days);
+  if (trend.data?.readings.length === 0) {
+    const longerDays = TREND_PERIODS_IN_DAYS.find((periodDays) => periodDays > days);
     return (
       <ChartPlaceholder controls={periodPicker}>
         <EmptyState
@@ -59,10 +52,10 @@ export function TrendTab({ motorId, days, onChangeDays }: TrendTabProps) {
       </ChartPlaceholder>
     );
   }
-  if (readings.data === undefined || timeline.data === undefined) {
+  if (trend.data === undefined) {
     return (
       <ChartPlaceholder controls={periodPicker}>
-        <ChartLoadState error={readings.error ?? timeline.error} onRetry={refresh} />
+        <ChartLoadState error={trend.error} onRetry={trend.refresh} />
       </ChartPlaceholder>
     );
   }
@@ -70,9 +63,9 @@ export function TrendTab({ motorId, days, onChangeDays }: TrendTabProps) {
     // The key resets the zoom when the period changes.
     <TrendChart
       key={days}
-      readings={readings.data}
-      timeline={timeline.data}
-      source={{ refresh, isRefreshing: readings.isRefreshing || timeline.isRefreshing }}
+      readings={trend.data.readings}
+      timeline={trend.data.timeline}
+      source={trend}
       periodPicker={periodPicker}
       modeBaselineMmS={modeBaselineMmS}
       onSelectMode={setModeBaselineMmS}
