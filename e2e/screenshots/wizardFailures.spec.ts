@@ -58,6 +58,10 @@ test('failures of the phone', async ({ app, wizard, t, captureScreen }) => {
   await app.getButton(t('wizard:wifi.manual.start')).click();
   await wizard.expectHeading(t('wizard:wifi.manual.title'));
   await captureScreen('wizard-wifi-manual-join');
+
+  await app.getButton(t('wizard:wifi.manual.confirm')).click();
+  await wizard.skipSecondsAt(t('wizard:wifi.joining.contacting'), PAST_CONTACT_TIMEOUT_SECONDS);
+  await captureFailure('manual_join_unanswered');
 });
 
 for (const [platform, kind] of [

@@ -4,6 +4,13 @@ describe('normalizeSerial', () => {
   it('trims and upper-cases typed text', () => {
     expect(normalizeSerial('  rv-24a-00417 ')).toBe('RV-24A-00417');
   });
+
+  it.each(['RV 24A  00417', 'RV - 24A - 00417', 'RV–24A—00417'])(
+    'reads the separators of "%s" as hyphens',
+    (typedText) => {
+      expect(normalizeSerial(typedText)).toBe('RV-24A-00417');
+    },
+  );
 });
 
 describe('getSerialError', () => {

@@ -2,11 +2,13 @@ export const SERIAL_MIN_LENGTH = 6;
 export const SERIAL_MAX_LENGTH = 32;
 
 const SERIAL_CHARACTERS = /^[A-Z0-9-]+$/;
+/** A phone's letter keyboard has a space but no hyphen, and pasted text may hold a dash. */
+const TYPED_SEPARATORS = /\s*[-–—]\s*|\s+/g;
 
 export type SerialError = 'required' | 'invalidCharacters' | 'invalidLength';
 
 export function normalizeSerial(typedText: string): string {
-  return typedText.trim().toUpperCase();
+  return typedText.trim().toUpperCase().replace(TYPED_SEPARATORS, '-');
 }
 
 /** Returns null when the normalized `serial` is valid. */

@@ -197,6 +197,15 @@ describe('the Mount step', () => {
     expect(await screen.findByText('Progress saved')).toBeOnTheScreen();
   });
 
+  it('shows the notification reminder after Android back', async () => {
+    const pressBack = fakeBackButton();
+    await openMountStep({ permissions: { notifications: 'denied' } });
+
+    pressBack();
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
   it('is followed by the three learning stages', async () => {
     await openMountStep();
 

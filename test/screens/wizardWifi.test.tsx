@@ -218,6 +218,17 @@ describe('joining in Settings', () => {
     expect(screen.getByText(setupNetwork.password)).toBeOnTheScreen();
   });
 
+  it('shows the passphrase again on Retry when the phone had not joined', async () => {
+    const { setupNetwork } = await openManualJoin();
+    await pressButton("I've joined it");
+    await skipTimeoutAt("Checking that it's the right sensor");
+    await findHeading("The app can't reach the sensor");
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(setupNetwork.password)).toBeOnTheScreen();
+  });
+
   it('completes the step', async () => {
     const { phone, setupNetwork } = await openManualJoin();
 
@@ -225,6 +236,35 @@ describe('joining in Settings', () => {
     await pressButton("I've joined it");
     await selectOption(FACILITY_NETWORKS.open.ssid);
     await pressButton('Connect sensor');
+
+    expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('when the sensor connects behind the stop prompt', () => {
+  async function connectBehindPrompt() {
+    const { phone, serial } = await openWifiStep('slow');
+    await sendNetwork(PLANT_NETWORK);
+    await screen.findByText('Phone is back online');
+    await pressButton('Close');
+    await control.setSensorFailure(serial, null);
+    await waitFor(async () =>
+      expect(await phone.keychain.getSecret('facilityNetwork')).not.toBeNull(),
+    );
+  }
+
+  it('Stop still closes the wizard', async () => {
+    await connectBehindPrompt();
+
+    await pressDialogButton('Stop');
+
+    expect(await screen.findByText('Progress saved')).toBeOnTheScreen();
+  });
+
+  it('"Keep going" opens the Motor step', async () => {
+    await connectBehindPrompt();
+
+    await pressDialogButton('Keep going');
 
     expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
   });

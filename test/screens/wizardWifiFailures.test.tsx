@@ -1,12 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { control } from '../support/phone';
-import { fillField, pressButton } from '../support/renderApp';
+import { startFaultProxy, type Fault } from '../support/faultProxy';
+import { control, createPhone, signInOnPhone } from '../support/phone';
+import { fillField, pressButton, renderApp } from '../support/renderApp';
 import {
   fetchSensor,
   findHeading,
+  openScanStep,
+  navigateToScanStep,
   openWifiStep,
   PLANT_NETWORK,
   restoreClock,
+  scanNewSensor,
   sendNetwork,
   skipTimeoutAt,
 } from '../support/wizard';
@@ -79,6 +83,18 @@ describe('a failure to join', () => {
     expect(await findHeading('Choose the facility WiFi')).toBeOnTheScreen();
   });
 
+  it('leads from a mistyped serial back to Scan', async () => {
+    await openScanStep();
+    await fillField('Serial number', 'RV-MISTYPED');
+    await pressButton('Continue');
+    await pressButton('Join the sensor');
+    await screen.findByText(/Check that its label reads RV-MISTYPED/);
+
+    await pressButton('Scan another sensor');
+
+    expect(await findHeading('Scan the sensor')).toBeOnTheScreen();
+  });
+
   it('names the scanned sensor when another one answers', async () => {
     const { serial } = await openWifiStep('wrong_sensor');
 
@@ -115,6 +131,43 @@ describe('a failure to join', () => {
     await organisation.technicianApi.delete(`/sensors/${serial}`);
 
     await waitFor(() => expect(screen.getByText('This sensor was removed')).toBeOnTheScreen());
+  });
+});
+
+describe('an error response', () => {
+  /** The first `POST …/provision` to `address` gets `fault`. */
+  async function openWifiStepWithFault(address: 'apiUrl' | 'sensorUrl', fault: Fault) {
+    const { user } = await control.createOrganisation({});
+    const phone = createPhone({ permissions: { camera: 'granted' } });
+    const proxy = await startFaultProxy(phone[address]);
+    const faults = [fault];
+    proxy.setFaultChooser(({ route }) =>
+      route.endsWith('/provision') ? faults.shift() : undefined,
+    );
+    await signInOnPhone(phone, user);
+    renderApp({ ...phone, [address]: proxy.url });
+    await navigateToScanStep();
+    await scanNewSensor(phone);
+  }
+
+  it('from the server is explained, and resolved by Retry', async () => {
+    await openWifiStepWithFault('apiUrl', { status: 500, body: { code: 'internal_error' } });
+    await pressButton('Join the sensor');
+    await findHeading('The server had a problem');
+
+    await pressButton('Retry');
+
+    expect(await findHeading('Choose the facility WiFi')).toBeOnTheScreen();
+  });
+
+  it('from the sensor is explained, and resolved by Retry', async () => {
+    await openWifiStepWithFault('sensorUrl', { status: 400 });
+    await sendNetwork(PLANT_NETWORK);
+    await findHeading("The sensor didn't accept the details");
+
+    await pressButton('Retry');
+
+    expect(await findHeading(MOTOR_STEP_TITLE)).toBeOnTheScreen();
   });
 });
 

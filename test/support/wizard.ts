@@ -27,13 +27,17 @@ export async function fetchSensor({ api }: TestOrganisation, serial: string) {
   return (await api.get<Sensor>(`/sensors/${serial}`)).data;
 }
 
+export async function navigateToScanStep() {
+  await openTab('Sensors');
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Commission a sensor' }))[0]);
+  await findHeading('Scan the sensor');
+}
+
 /** Opens the wizard. The camera is allowed unless `options` says otherwise. */
 export async function openScanStep(fixture?: OrganisationFixture, options: PhoneOptions = {}) {
   const permissions = { camera: 'granted', ...options.permissions } as const;
   const app = await renderSignedInApp(fixture, { ...options, permissions });
-  await openTab('Sensors');
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Commission a sensor' }))[0]);
-  await findHeading('Scan the sensor');
+  await navigateToScanStep();
   return app;
 }
 

@@ -18,7 +18,8 @@ export interface CountdownProgress {
 
 /**
  * Polls the server until the sensor has reported (true) or the timeout has elapsed (false).
- * Only the time between two consecutive answers counts, so an outage pauses the countdown.
+ * Only the time between two consecutive answered polls counts, so an outage pauses the countdown.
+ * A poll is timed at its start: an answer delivered after the app was suspended is out of date.
  */
 export async function waitForReport(
   getReportStatus: () => Promise<ReportStatus>,
@@ -26,10 +27,11 @@ export async function waitForReport(
   signal: AbortSignal,
 ): Promise<boolean> {
   let remainingMs = REPORT_TIMEOUT_SECONDS * MS_PER_SECOND;
-  let lastAnswerAt = Date.now();
+  let lastAnsweredPollAt = Date.now();
   let wasReachable = false;
 
   while (true) {
+    const pollAt = Date.now();
     const pollInterval = sleep(POLL_INTERVAL_MS, signal);
     const status = await getReportStatus();
     if (status === 'reported') {
@@ -37,10 +39,9 @@ export async function waitForReport(
     }
 
     const isReachable = status === 'pending';
-    const msSinceLastAnswer = Date.now() - lastAnswerAt;
     if (isReachable) {
-      remainingMs -= wasReachable ? msSinceLastAnswer : 0;
-      lastAnswerAt = Date.now();
+      remainingMs -= wasReachable ? pollAt - lastAnsweredPollAt : 0;
+      lastAnsweredPollAt = pollAt;
     }
     wasReachable = isReachable;
     if (remainingMs <= 0) {
@@ -50,7 +51,7 @@ export async function waitForReport(
     onProgress({
       step: isReachable ? 'waiting' : 'reconnecting',
       secondsLeft: Math.round(remainingMs / MS_PER_SECOND),
-      isInternetLate: !isReachable && msSinceLastAnswer >= INTERNET_LATE_AFTER_MS,
+      isInternetLate: !isReachable && Date.now() - lastAnsweredPollAt >= INTERNET_LATE_AFTER_MS,
     });
     await pollInterval;
     throwIfAborted(signal);

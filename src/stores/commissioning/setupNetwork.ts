@@ -32,7 +32,8 @@ export interface SetupNetworkDependencies {
 export function createSetupNetwork(dependencies: SetupNetworkDependencies) {
   const { serial, permissions, sensorClient, wifi } = dependencies;
   let activeSsid: string | null = null;
-  let isJoinConfirmed = false;
+  /** The app cannot tell whether a join that the user made in the phone's settings succeeded. */
+  let joinResult: 'joined' | 'unconfirmed' | 'manual' = 'manual';
 
   async function requestPermission(): Promise<void> {
     if (wifi.requiredPermission !== 'location') {
@@ -49,7 +50,7 @@ export function createSetupNetwork(dependencies: SetupNetworkDependencies) {
   /** Called before any join, also one that the user makes in the phone's settings. */
   function beginJoin(ssid: string): void {
     activeSsid = ssid;
-    isJoinConfirmed = true;
+    joinResult = 'manual';
     dependencies.pauseServerTraffic(ssid);
   }
 
@@ -65,11 +66,14 @@ export function createSetupNetwork(dependencies: SetupNetworkDependencies) {
     if (result !== 'joined' && result !== 'unconfirmed') {
       throw new SetupError(JOIN_FAILURES[result]);
     }
-    isJoinConfirmed = result === 'joined';
+    joinResult = result;
   }
 
   function getNoAnswerFailure(): SetupFailure {
-    if (!isJoinConfirmed) {
+    if (joinResult === 'manual') {
+      return { kind: 'manual_join_unanswered' };
+    }
+    if (joinResult === 'unconfirmed') {
       return { kind: 'sensor_asleep' };
     }
     const isPromptedForAccess = wifi.requiredPermission === 'localNetwork';

@@ -19,6 +19,7 @@ export type SetupFailure =
         | 'sensor_asleep'
         | 'local_network_blocked'
         | 'sensor_not_answering'
+        | 'manual_join_unanswered'
         | 'credentials_rejected';
     };
 

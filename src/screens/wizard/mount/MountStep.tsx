@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
@@ -25,11 +26,21 @@ export function MountStep({ sensor }: { sensor: Sensor }) {
   const { t } = useTranslation('wizard');
   const { haptics } = useServices();
   const submitWrite = useSubmitWrite();
+  const navigation = useNavigation();
   const { closeWizard } = useWizardNavigation();
   const { remindIfOff } = useNotificationReminder();
   const drawingWidth = useDrawingWidth('large');
   const [isSaving, setIsSaving] = useState(false);
   useStepAdvance({ sensor, currentStep: 'mount', isPaused: isSaving });
+
+  // Closing, by a button or Android back, skips the Done step, which would have shown the reminder.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (data.action.type === 'GO_BACK') remindIfOff();
+      }),
+    [navigation, remindIfOff],
+  );
 
   async function confirmMount(motorName: string) {
     setIsSaving(true);
@@ -40,14 +51,8 @@ export function MountStep({ sensor }: { sensor: Sensor }) {
     setIsSaving(false);
   }
 
-  // This path skips the Done step, which would have shown the reminder for the saved motor.
-  function attachLater() {
-    remindIfOff();
-    closeWizard();
-  }
-
   return (
-    <WizardLayout step="mount" serial={sensor.id} onClose={attachLater}>
+    <WizardLayout step="mount" serial={sensor.id} onClose={closeWizard}>
       <SyncBar />
       <LinkedMotorLoader sensor={sensor}>
         {(motor) => (
@@ -73,7 +78,7 @@ export function MountStep({ sensor }: { sensor: Sensor }) {
                 isLoading={isSaving}
                 onPress={() => confirmMount(motor.name)}
               />
-              <Button label={t('mount.later')} variant="text" onPress={attachLater} />
+              <Button label={t('mount.later')} variant="text" onPress={closeWizard} />
             </ActionBar>
           </>
         )}

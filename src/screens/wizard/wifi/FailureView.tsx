@@ -15,36 +15,38 @@ import { FailureHeading } from './FailureHeading';
 interface Remedy {
   icon: IconName;
   settingsPage?: SettingsPage;
-  /** The way forward besides Retry. */
-  alternative?: 'joinManually' | 'chooseNetwork' | 'scanAgain';
+  /** The ways forward besides Retry, most likely first. */
+  alternatives?: ('joinManually' | 'chooseNetwork' | 'scanAgain')[];
 }
 
 const REMEDIES: Record<Exclude<SetupFailureKind, 'sensor_removed'>, Remedy> = {
   no_internet: { icon: 'cloud-off-outline' },
   server_error: { icon: 'cloud-alert-outline' },
-  location_permission_denied: { icon: 'map-marker-alert-outline', alternative: 'joinManually' },
+  location_permission_denied: { icon: 'map-marker-alert-outline', alternatives: ['joinManually'] },
   location_permission_blocked: {
     icon: 'map-marker-alert-outline',
     settingsPage: 'app',
-    alternative: 'joinManually',
+    alternatives: ['joinManually'],
   },
   location_services_off: {
     icon: 'map-marker-off-outline',
     settingsPage: 'location',
-    alternative: 'joinManually',
+    alternatives: ['joinManually'],
   },
   wifi_off: { icon: 'wifi-off', settingsPage: 'wifi' },
-  join_refused: { icon: 'wifi-cancel', alternative: 'joinManually' },
-  join_failed: { icon: 'wifi-remove', alternative: 'joinManually' },
-  sensor_asleep: { icon: 'sleep', alternative: 'joinManually' },
-  wrong_sensor: { icon: 'swap-horizontal', alternative: 'scanAgain' },
+  join_refused: { icon: 'wifi-cancel', alternatives: ['joinManually'] },
+  join_failed: { icon: 'wifi-remove', alternatives: ['joinManually'] },
+  // A mistyped serial fails in the same way, because the setup SSID follows from the serial.
+  sensor_asleep: { icon: 'sleep', alternatives: ['joinManually', 'scanAgain'] },
+  wrong_sensor: { icon: 'swap-horizontal', alternatives: ['scanAgain'] },
   local_network_blocked: {
     icon: 'lan-disconnect',
     settingsPage: 'app',
-    alternative: 'joinManually',
+    alternatives: ['joinManually'],
   },
-  sensor_not_answering: { icon: 'access-point-off', alternative: 'joinManually' },
-  credentials_rejected: { icon: 'alert-circle-outline', alternative: 'chooseNetwork' },
+  sensor_not_answering: { icon: 'access-point-off', alternatives: ['joinManually'] },
+  manual_join_unanswered: { icon: 'access-point-off' },
+  credentials_rejected: { icon: 'alert-circle-outline', alternatives: ['chooseNetwork'] },
 };
 
 interface FailureViewProps {
@@ -58,7 +60,7 @@ interface FailureViewProps {
 export function FailureView(props: FailureViewProps) {
   const { failure, serial, onRetry, onJoinManually, onChooseNetwork } = props;
   const { t } = useTranslation(['wizard', 'common']);
-  const { permissions } = useServices();
+  const { permissions, wifi } = useServices();
   const { openScan } = useWizardNavigation();
   const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const { kind } = failure;
@@ -66,12 +68,19 @@ export function FailureView(props: FailureViewProps) {
     return <RemovedSensorState />;
   }
 
-  const { icon, settingsPage, alternative } = REMEDIES[kind];
+  const { icon, settingsPage, alternatives = [] } = REMEDIES[kind];
   const serials = {
     serial,
     answeringSerial: kind === 'wrong_sensor' ? failure.answeringSerial : '',
   };
-  const alternatives = {
+  const instructions = [
+    t(`wifi.failures.${kind}.firstAction`),
+    t(`wifi.failures.${kind}.secondAction`),
+  ];
+  if (kind === 'manual_join_unanswered' && wifi.requiredPermission === 'localNetwork') {
+    instructions.unshift(t('wifi.failures.local_network_blocked.firstAction'));
+  }
+  const alternativeActions = {
     joinManually: { label: t('wifi.manual.start'), onPress: onJoinManually },
     chooseNetwork: { label: t('wifi.chooseAnother'), onPress: onChooseNetwork },
     scanAgain: { label: t('scan.commissioned.scanAnother'), onPress: () => openScan() },
@@ -88,7 +97,7 @@ export function FailureView(props: FailureViewProps) {
   const primaryAction = openSettings && !hasOpenedSettings ? openSettings : retry;
   const [secondaryAction, ...otherActions] = [
     primaryAction === retry ? openSettings : retry,
-    alternative && alternatives[alternative],
+    ...alternatives.map((alternative) => alternativeActions[alternative]),
   ].filter((action) => action !== undefined);
 
   return (
@@ -99,12 +108,7 @@ export function FailureView(props: FailureViewProps) {
           title={t(`wifi.failures.${kind}.title`)}
           subtitle={t(`wifi.failures.${kind}.message`, serials)}
         />
-        <InstructionList
-          instructions={[
-            { title: t(`wifi.failures.${kind}.firstAction`) },
-            { title: t(`wifi.failures.${kind}.secondAction`) },
-          ]}
-        />
+        <InstructionList instructions={instructions.map((title) => ({ title }))} />
         {otherActions.map((action) => (
           <Button key={action.label} variant="text" {...action} />
         ))}

@@ -49,7 +49,11 @@ export function WifiPhaseView({ sensor, rememberedNetwork, setup }: WifiPhaseVie
         <FailureView
           failure={state.failure}
           serial={sensor.id}
-          onRetry={setup.retrySetup}
+          onRetry={
+            state.failure.kind === 'manual_join_unanswered'
+              ? setup.startManualJoin
+              : setup.retrySetup
+          }
           onJoinManually={setup.startManualJoin}
           onChooseNetwork={chooseNetwork}
         />

@@ -32,6 +32,8 @@ export function WifiStep({ step, sensor, rememberedNetwork, previousMotorId }: W
   const navigation = useNavigation();
   const setup = useWifiSetup(sensor.id, rememberedNetwork);
   const [isStopped, setIsStopped] = useState(false);
+  // Lasts through the closing animation: iOS can freeze if a screen with a modal is replaced.
+  const [isDialogPresented, setIsDialogPresented] = useState(false);
   const stopDialog = useConfirmDialog(() => {
     setup.cancelSetup();
     setIsStopped(true);
@@ -44,22 +46,33 @@ export function WifiStep({ step, sensor, rememberedNetwork, previousMotorId }: W
     sensor,
     currentStep: 'wifi',
     previousMotorId,
-    isPaused: step === 'wifiChange' || isInProgress || isStopped || stopDialog.props.isVisible,
+    isPaused: step === 'wifiChange' || isInProgress || isStopped || isDialogPresented,
   });
   // `usePreventRemove` blocks navigation until the render that follows the cancellation.
   useEffect(() => {
     if (isStopped) navigation.goBack();
   }, [isStopped, navigation]);
 
+  function openStopDialog() {
+    setIsDialogPresented(true);
+    stopDialog.open();
+  }
+
+  function finishStopDialog() {
+    stopDialog.props.onHidden();
+    setIsDialogPresented(false);
+  }
+
   return (
     <WizardLayout
       step={step}
       serial={sensor.id}
-      onClose={isInProgress ? stopDialog.open : navigation.goBack}
+      onClose={isInProgress ? openStopDialog : navigation.goBack}
     >
       <WifiPhaseView sensor={sensor} rememberedNetwork={rememberedNetwork} setup={setup} />
       <ConfirmDialog
         {...stopDialog.props}
+        onHidden={finishStopDialog}
         title={t('wifi.stop.title')}
         message={t('wifi.stop.message')}
         confirmLabel={t('wifi.stop.confirm')}
