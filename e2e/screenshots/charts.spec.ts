@@ -119,7 +119,7 @@ test('charts: deleted by a colleague', async ({ charts, app, t, captureScreen })
   await app.setOnline(false);
   await organisation.technicianApi.delete(`/motors/${organisation.getMotorId('Make-up pump')}`);
   await app.setOnline(true);
-  await expect(app.getText(t('charts:motorDeleted.message'))).toBeVisible();
+  await expect(app.getButton(t('motorDetail:deleted.action'))).toBeVisible();
   await captureScreen('charts-motor-deleted');
 });
 

@@ -88,7 +88,7 @@ describe('a failure to join', () => {
     await fillField('Serial number', 'RV-MISTYPED');
     await pressButton('Continue');
     await pressButton('Join the sensor');
-    await screen.findByText(/Check that its label reads RV-MISTYPED/);
+    await screen.findByText(/Check that its label reads\sRV-MISTYPED/);
 
     await pressButton('Scan another sensor');
 

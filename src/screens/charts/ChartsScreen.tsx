@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { AppScreenProps } from '../../navigation/types';
 import { useLatestCapture } from '../../stores/charts/hooks';
 import { useMotor } from '../../stores/motors/hooks';
+import { DeletedMotorState } from '../shared/DeletedMotorState';
 import { SyncBar } from '../shared/SyncBar';
 import { CaptureState } from './capture/CaptureState';
 import { DEFAULT_SPECTRUM_OPTIONS } from './capture/spectrumOptions';
@@ -31,14 +31,7 @@ export function ChartsScreen({ navigation, route }: AppScreenProps<'Charts'>) {
 
   function renderContent() {
     if (motor.isDeleted) {
-      return (
-        <EmptyState
-          icon="engine-off-outline"
-          tone="neutral"
-          title={t('motorDeleted.title')}
-          message={t('motorDeleted.message')}
-        />
-      );
+      return <DeletedMotorState />;
     }
     if (tab === 'trend') {
       return <TrendTab motorId={motorId} days={trendDays} onChangeDays={setTrendDays} />;
