@@ -8,11 +8,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/reachability`, method: 'HEAD' }),
     }),
     login: build.mutation<LoginApiResponse, LoginApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/login`,
-        method: 'POST',
-        body: queryArg.credentials,
-      }),
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.credentials }),
     }),
     refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
       query: (queryArg) => ({
@@ -97,9 +93,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getMotor: build.query<GetMotorApiResponse, GetMotorApiArg>({
-      query: (queryArg) => ({
-        url: `/motors/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/motors/${encodeURIComponent(String(queryArg.id))}` }),
     }),
     updateMotor: build.mutation<UpdateMotorApiResponse, UpdateMotorApiArg>({
       query: (queryArg) => ({
@@ -134,9 +128,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getSensor: build.query<GetSensorApiResponse, GetSensorApiArg>({
-      query: (queryArg) => ({
-        url: `/sensors/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: (queryArg) => ({ url: `/sensors/${encodeURIComponent(String(queryArg.id))}` }),
     }),
     removeSensor: build.mutation<RemoveSensorApiResponse, RemoveSensorApiArg>({
       query: (queryArg) => ({
