@@ -15,6 +15,10 @@ const DATE_FNS_INDEX = {
   regex: '^date-fns$',
   message: 'Metro bundles the whole index; import from date-fns/<function>.',
 };
+const DEV_FAKES = {
+  regex: '^(\\.\\./)+dev/',
+  message: 'A unit test that uses a fake from dev/ belongs in test/unit.',
+};
 const NATIVE_SERVICES = {
   regex: '/native/',
   message: 'Only an entry point imports services/native; use the services passed to <App>.',
@@ -101,6 +105,10 @@ module.exports = typescript.config(
     },
   },
   { files: ['**/*.d.ts'], rules: { '@typescript-eslint/no-empty-object-type': 'off' } },
+  {
+    files: ['src/**/*.test.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_FAKES] }] },
+  },
   restrictImports(['src/**'], [NATIVE_SERVICES]),
   restrictImports(['src/stores/**'], [NATIVE_SERVICES, SCREENS]),
   restrictImports(['src/services/**'], [NATIVE_SERVICES, SCREENS, STORES]),

@@ -30,12 +30,13 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/{src,dev,scripts,test/unit}/**/*.test.{ts,tsx}'],
     },
     {
       ...sharedConfig,
       displayName: 'integration',
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/unit/'],
       globalSetup: '<rootDir>/test/support/startTestBackend.ts',
       globalTeardown: '<rootDir>/test/support/stopTestBackend.ts',
       setupFilesAfterEnv: ['<rootDir>/test/support/setupIntegration.ts'],

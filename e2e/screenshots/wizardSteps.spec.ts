@@ -22,7 +22,7 @@ test('scan without a camera', async ({ app, wizard, t, captureScreen }) => {
   });
   await app.getButton(t('common:commissionSensor')).first().click();
   await wizard.expectHeading(t('wizard:scan.camera.unavailable.title'));
-  await app.getField(t('wizard:scan.serialLabel')).fill('rv 24');
+  await app.getField(t('wizard:scan.serialLabel')).fill('rv#24a');
   await app.getButton(t('common:actions.continue')).click();
   await expect(app.getText(t('wizard:scan.serialErrors.invalidCharacters'))).toBeVisible();
   await captureScreen('wizard-scan-no-camera');

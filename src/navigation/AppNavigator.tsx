@@ -6,7 +6,7 @@ import { MotorDetailScreen } from '../screens/motorDetail/MotorDetailScreen';
 import { MotorFormScreen } from '../screens/motorForm/MotorFormScreen';
 import { NotificationHost } from '../screens/notifications/NotificationHost';
 import { SensorDetailScreen } from '../screens/sensorDetail/SensorDetailScreen';
-import { useRefusedWriteMessage } from '../screens/shared/sync/useRefusedWriteMessage';
+import { useRefusedWriteMessage } from '../screens/common/sync/useRefusedWriteMessage';
 import { useCacheRefresh } from '../stores/api/useCacheRefresh';
 import { TabNavigator } from './TabNavigator';
 import type { AppStackParamList } from './types';

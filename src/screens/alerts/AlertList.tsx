@@ -9,10 +9,10 @@ import { useContentPadding } from '../../components/useContentPadding';
 import { groupAlertsByDay } from '../../models/alertSections';
 import type { Alert } from '../../stores/api/generatedApi';
 import { spacing } from '../../theme/metrics';
-import { AlertRow } from '../shared/AlertRow';
-import { useFormatters } from '../shared/useFormatters';
-import { useNow } from '../shared/useNow';
-import { useOpenAlert } from '../shared/useOpenAlert';
+import { AlertRow } from '../common/AlertRow';
+import { useFormatters } from '../common/useFormatters';
+import { useNow } from '../common/useNow';
+import { useOpenAlert } from '../common/useOpenAlert';
 
 interface AlertListProps {
   alerts: Alert[];

@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton } from '../../components/Skeleton';
 import { useAlerts, useUnacknowledgedCount } from '../../stores/alerts/hooks';
-import { SyncBar } from '../shared/SyncBar';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { SyncBar } from '../common/SyncBar';
+import { useErrorMessage } from '../common/useErrorMessage';
 import { AlertList } from './AlertList';
 
 export function AlertsScreen() {

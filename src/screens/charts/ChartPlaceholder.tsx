@@ -8,7 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useContentPadding } from '../../components/useContentPadding';
 import type { ApiError } from '../../services/http/apiError';
 import { radius, sizes, spacing } from '../../theme/metrics';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { useErrorMessage } from '../common/useErrorMessage';
 import { useChartLayout } from './useChartLayout';
 
 interface ChartPlaceholderProps {

@@ -12,8 +12,8 @@ import { TextField } from '../../components/TextField';
 import type { AuthScreenProps } from '../../navigation/types';
 import { asApiError } from '../../services/http/apiError';
 import { api } from '../../stores/api/api';
-import { AuthFailureBanner } from '../shared/AuthFailureBanner';
-import { createEmailSchema, EMAIL_INPUT_PROPS } from '../shared/emailField';
+import { AuthFailureBanner } from '../common/AuthFailureBanner';
+import { createEmailSchema, EMAIL_INPUT_PROPS } from '../common/emailField';
 
 export function ForgotPasswordScreen({ navigation, route }: AuthScreenProps<'ForgotPassword'>) {
   const { t } = useTranslation('auth');

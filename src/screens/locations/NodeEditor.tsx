@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Text } from '../../components/Text';
 import type { HierarchyNode } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
-import { useConfirmDialog } from '../shared/useConfirmDialog';
+import { useConfirmDialog } from '../common/useConfirmDialog';
 import { NodeForm } from './NodeForm';
 import type { NodeEditorState } from './useNodeEditor';
 

@@ -18,7 +18,7 @@ import type { HierarchyNode } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
 import type { WriteRequest } from '../../stores/writeQueue/write';
 import { spacing } from '../../theme/metrics';
-import { createNodeWrite } from '../shared/createNodeWrite';
+import { createNodeWrite } from '../common/createNodeWrite';
 
 interface NodeFormProps {
   node: SelectedNode;

@@ -10,8 +10,8 @@ import type { HierarchyTreeRow } from '../../models/hierarchyTree';
 import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { HIERARCHY_ICONS } from '../shared/hierarchyIcons';
-import { useRowLabel } from '../shared/useRowLabel';
+import { HIERARCHY_ICONS } from '../common/hierarchyIcons';
+import { useRowLabel } from '../common/useRowLabel';
 
 const CHILD_KINDS = { location: 'plant', plant: 'process', process: null } as const;
 const INDENT_PER_LEVEL = 20;

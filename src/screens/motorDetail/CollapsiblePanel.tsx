@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { sizes, spacing } from '../../theme/metrics';
-import { ExpandableRow } from '../shared/ExpandableRow';
+import { ExpandableRow } from '../common/ExpandableRow';
 
 interface CollapsiblePanelProps {
   icon: IconName;

@@ -11,8 +11,8 @@ import {
 } from '../../models/conditionVerdict';
 import type { LatestReading, Motor, MotorDetail } from '../../stores/api/generatedApi';
 import { spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
-import { useNow } from '../shared/useNow';
+import { useFormatters } from '../common/useFormatters';
+import { useNow } from '../common/useNow';
 import { RecentTrend } from './RecentTrend';
 import { VerdictSentence } from './VerdictSentence';
 import { GAUGE_HEIGHT, VibrationGauge } from './VibrationGauge';

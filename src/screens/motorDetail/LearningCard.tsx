@@ -8,10 +8,10 @@ import { TextLink } from '../../components/TextLink';
 import { getLearningProgress, type LearningProgress } from '../../models/learningProgress';
 import type { Motor, MotorDetail } from '../../stores/api/generatedApi';
 import { spacing } from '../../theme/metrics';
-import { LearningStageList } from '../shared/LearningStageList';
-import { useFormatters } from '../shared/useFormatters';
-import { useLearningText } from '../shared/useLearningText';
-import { useNow } from '../shared/useNow';
+import { LearningStageList } from '../common/LearningStageList';
+import { useFormatters } from '../common/useFormatters';
+import { useLearningText } from '../common/useLearningText';
+import { useNow } from '../common/useNow';
 import { LearningStepper } from './LearningStepper';
 
 interface LearningCardProps {

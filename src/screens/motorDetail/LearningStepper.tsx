@@ -4,9 +4,9 @@ import { Text } from '../../components/Text';
 import type { LearningProgress } from '../../models/learningProgress';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
-import { useIsNarrow } from '../shared/useIsNarrow';
-import { useLearningText } from '../shared/useLearningText';
-import { useNow } from '../shared/useNow';
+import { useIsNarrow } from '../common/useIsNarrow';
+import { useLearningText } from '../common/useLearningText';
+import { useNow } from '../common/useNow';
 
 const SEGMENT_HEIGHT = 6;
 

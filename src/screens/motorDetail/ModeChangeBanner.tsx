@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import type { ModeChangeEvent, Motor } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
 import { spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 
 interface ModeChangeBannerProps {
   motor: Motor;

@@ -10,8 +10,8 @@ import { getMotorCondition } from '../../models/motorCondition';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
 import { useIsPending } from '../../stores/writeQueue/hooks';
-import { useIsNarrow } from '../shared/useIsNarrow';
-import { useNow } from '../shared/useNow';
+import { useIsNarrow } from '../common/useIsNarrow';
+import { useNow } from '../common/useNow';
 
 export function MotorHeader({ motor }: { motor: Motor }) {
   const { t } = useTranslation(['motorDetail', 'common']);

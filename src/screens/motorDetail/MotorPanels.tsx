@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import type { QuantityKind } from '../../models/units';
 import type { Motor, OperatingMode } from '../../stores/api/generatedApi';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 import { CollapsiblePanel } from './CollapsiblePanel';
 
 interface MotorPanelsProps {

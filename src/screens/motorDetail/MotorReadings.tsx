@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { isSensorOverdue } from '../../models/motorCondition';
 import type { Motor, MotorDetail } from '../../stores/api/generatedApi';
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 import { ConditionCard } from './ConditionCard';
 import { ParameterGrid } from './ParameterGrid';
 

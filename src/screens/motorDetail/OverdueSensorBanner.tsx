@@ -4,8 +4,8 @@ import { Banner } from '../../components/Banner';
 import { CONDITION_APPEARANCE } from '../../components/conditionAppearance';
 import { isSensorOverdue } from '../../models/motorCondition';
 import type { Motor, MotorSensor } from '../../stores/api/generatedApi';
-import { useFormatters } from '../shared/useFormatters';
-import { useNow } from '../shared/useNow';
+import { useFormatters } from '../common/useFormatters';
+import { useNow } from '../common/useNow';
 
 /** Says that the motor's sensor has stopped reporting. Renders nothing while it reports. */
 export function OverdueSensorBanner({ motor }: { motor: Motor }) {

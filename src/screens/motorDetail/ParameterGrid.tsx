@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { QuantityText } from '../../components/QuantityText';
 import type { LatestReading } from '../../stores/api/generatedApi';
-import { useFormatters } from '../shared/useFormatters';
-import { ValueTile, ValueTileGrid } from '../shared/ValueTile';
+import { useFormatters } from '../common/useFormatters';
+import { ValueTile, ValueTileGrid } from '../common/ValueTile';
 
 const PARAMETERS = [
   { kind: 'temperature', field: 'tempC', icon: 'thermometer' },

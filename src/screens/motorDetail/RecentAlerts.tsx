@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { Alert } from '../../stores/api/generatedApi';
-import { AlertRow } from '../shared/AlertRow';
-import { useOpenAlert } from '../shared/useOpenAlert';
+import { AlertRow } from '../common/AlertRow';
+import { useOpenAlert } from '../common/useOpenAlert';
 
 /** A tap on an alert acknowledges it. Renders nothing for a motor without alerts. */
 export function RecentAlerts({ alerts }: { alerts: Alert[] }) {

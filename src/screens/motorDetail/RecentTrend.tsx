@@ -5,8 +5,8 @@ import type { TrendReading } from '../../models/chart/trend';
 import { MS_PER_DAY } from '../../models/time';
 import { useReadings } from '../../stores/charts/hooks';
 import { spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
-import { useIsNarrow } from '../shared/useIsNarrow';
+import { useFormatters } from '../common/useFormatters';
+import { useIsNarrow } from '../common/useIsNarrow';
 
 const DAY_COUNT = 7;
 const WIDTH = 120;

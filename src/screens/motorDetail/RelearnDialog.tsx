@@ -5,8 +5,8 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PREDICTIVE_STAGE_DURATION_MS } from '../../models/learningProgress';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
-import { useFormatters } from '../shared/useFormatters';
-import { useNow } from '../shared/useNow';
+import { useFormatters } from '../common/useFormatters';
+import { useNow } from '../common/useNow';
 
 interface RelearnDialogProps {
   motor: Motor;

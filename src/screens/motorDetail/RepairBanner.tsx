@@ -4,8 +4,8 @@ import { isSensorOverdue } from '../../models/motorCondition';
 import { isIntervalChangePending } from '../../models/reportInterval';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useSensor } from '../../stores/sensors/hooks';
-import { useFormatters } from '../shared/useFormatters';
-import { useNow } from '../shared/useNow';
+import { useFormatters } from '../common/useFormatters';
+import { useNow } from '../common/useNow';
 import { useResumeMessage } from './useResumeMessage';
 
 interface RepairBannerProps {

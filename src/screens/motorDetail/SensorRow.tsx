@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { getWifiState } from '../../models/wifiState';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useSensor } from '../../stores/sensors/hooks';
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 
 export function SensorRow({ motor, sensorId }: { motor: Motor; sensorId: string }) {
   const { t } = useTranslation('sensors');

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import type { ConditionVerdict } from '../../models/conditionVerdict';
 import type { Motor } from '../../stores/api/generatedApi';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 
 const VERDICTS_WITH_RATIO: readonly ConditionVerdict[] = ['normal', 'warning', 'fault'];
 

@@ -5,7 +5,7 @@ import { getGaugeGeometry, getVibrationBand, type VibrationLimits } from '../../
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 
 const BANDS = ['normal', 'warning', 'fault'] as const;
 const BAND_COLORS = {

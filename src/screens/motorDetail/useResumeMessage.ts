@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../stores/hooks';
 import { selectSensor } from '../../stores/sensors/selectors';
-import { useFormatters } from '../shared/useFormatters';
-import { useNow } from '../shared/useNow';
+import { useFormatters } from '../common/useFormatters';
+import { useNow } from '../common/useNow';
 
 /** Returns the sentence that says when hourly readings resume after a repair. */
 export function useResumeMessage(sensorId: string): string {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { spacing } from '../../theme/metrics';
-import { ExpandableRow } from '../shared/ExpandableRow';
+import { ExpandableRow } from '../common/ExpandableRow';
 import { MotorDetailFields } from './MotorDetailFields';
 import type { MotorForm } from './useMotorForm';
 

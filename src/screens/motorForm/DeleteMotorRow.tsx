@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import type { Motor } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
 import { spacing } from '../../theme/metrics';
-import { useConfirmDialog } from '../shared/useConfirmDialog';
+import { useConfirmDialog } from '../common/useConfirmDialog';
 
 interface DeleteMotorRowProps {
   motor: Motor;

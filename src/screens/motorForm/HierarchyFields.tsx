@@ -11,7 +11,7 @@ import {
   type SelectedNode,
 } from '../../models/hierarchySelection';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
-import { HIERARCHY_ICONS } from '../shared/hierarchyIcons';
+import { HIERARCHY_ICONS } from '../common/hierarchyIcons';
 import { NodePicker } from './NodePicker';
 
 interface HierarchyFieldsProps {

@@ -7,7 +7,7 @@ import {
   type NumberFieldName,
 } from '../../models/motorForm';
 import { spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 import { BearingMakerField } from './BearingMakerField';
 import { MotorTextField } from './MotorTextField';
 import type { MotorForm } from './useMotorForm';

@@ -5,9 +5,9 @@ import { Screen } from '../../components/Screen';
 import type { AppScreenProps } from '../../navigation/types';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
 import { useMotor } from '../../stores/motors/hooks';
-import { DataPlaceholder } from '../shared/DataPlaceholder';
-import { DeletedMotorState } from '../shared/DeletedMotorState';
-import { SyncBar } from '../shared/SyncBar';
+import { DataPlaceholder } from '../common/DataPlaceholder';
+import { DeletedMotorState } from '../common/DeletedMotorState';
+import { SyncBar } from '../common/SyncBar';
 import { MotorEditor } from './MotorEditor';
 import { MotorFormSkeleton } from './MotorFormSkeleton';
 

@@ -23,7 +23,7 @@ import {
 import { collapseWhitespace } from '../../models/textSearch';
 import type { HierarchyNode } from '../../stores/api/generatedApi';
 import { spacing } from '../../theme/metrics';
-import { HIERARCHY_ICONS } from '../shared/hierarchyIcons';
+import { HIERARCHY_ICONS } from '../common/hierarchyIcons';
 
 interface NodePickerProps {
   kind: HierarchyKind;

@@ -15,8 +15,8 @@ import { selectHierarchyNodes } from '../../stores/hierarchy/selectors';
 import { useAppSelector } from '../../stores/hooks';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
 import type { WriteRequest } from '../../stores/writeQueue/write';
-import { createNodeWrite } from '../shared/createNodeWrite';
-import { useFormatters } from '../shared/useFormatters';
+import { createNodeWrite } from '../common/createNodeWrite';
+import { useFormatters } from '../common/useFormatters';
 import { createMotorFormSchema } from './createMotorFormSchema';
 
 interface MotorFormOptions {

@@ -7,7 +7,7 @@ import type { ConditionCounts, ConditionFilter } from '../../models/motorFilter'
 import { getHeaderToneColor } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { opacity, radius, sizes, spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 
 /** What needs attention comes first, so that it is visible without scrolling. */
 const TILE_ORDER: readonly ConditionFilter[] = [

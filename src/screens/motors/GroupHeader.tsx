@@ -9,7 +9,7 @@ import { HIERARCHY_PATH_SEPARATOR } from '../../models/hierarchy';
 import type { BranchSummary, LocationBranch, ProcessBranch } from '../../models/motorTree';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { opacity, sizes, spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 
 const ICON_SIZE = 20;
 

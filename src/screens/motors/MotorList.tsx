@@ -5,7 +5,7 @@ import { useContentPadding } from '../../components/useContentPadding';
 import type { MotorFilter } from '../../models/motorFilter';
 import type { MotorTreeRow } from '../../models/motorTreeRows';
 import { spacing } from '../../theme/metrics';
-import { useFilteredListRef } from '../shared/useFilteredListRef';
+import { useFilteredListRef } from '../common/useFilteredListRef';
 import { LocationHeader, ProcessHeader } from './GroupHeader';
 import { MotorRow } from './MotorRow';
 

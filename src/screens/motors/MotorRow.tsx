@@ -12,9 +12,9 @@ import type { Motor } from '../../stores/api/generatedApi';
 import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { useIsNarrow } from '../shared/useIsNarrow';
-import { useNow } from '../shared/useNow';
-import { useRowLabel } from '../shared/useRowLabel';
+import { useIsNarrow } from '../common/useIsNarrow';
+import { useNow } from '../common/useNow';
+import { useRowLabel } from '../common/useRowLabel';
 import { useMotorRowText } from './useMotorRowText';
 
 interface MotorRowProps {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { getLearningProgress } from '../../models/learningProgress';
 import { isSensorOverdue, type MotorCondition } from '../../models/motorCondition';
 import type { Motor } from '../../stores/api/generatedApi';
-import { useFormatters } from '../shared/useFormatters';
-import { useLearningText } from '../shared/useLearningText';
+import { useFormatters } from '../common/useFormatters';
+import { useLearningText } from '../common/useLearningText';
 
 /** Returns the line under a motor's name, which gives the reason for its `condition`. */
 export function useMotorRowText(motor: Motor, condition: MotorCondition, nowMs: number): string {

@@ -9,7 +9,7 @@ import { groupMotors, rankGroups } from '../../models/motorGroups';
 import { buildMotorTree } from '../../models/motorTree';
 import { flattenMotorTree, getOverviewKeys } from '../../models/motorTreeRows';
 import type { HierarchyNode, Motor } from '../../stores/api/generatedApi';
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 
 const NO_KEYS: ReadonlySet<string> = new Set();
 

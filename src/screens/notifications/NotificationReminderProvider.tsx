@@ -5,7 +5,7 @@ import { ALL_TOGGLES_ON, areAllTogglesOff } from '../../models/notificationPrefs
 import { selectNotificationPrefs } from '../../stores/account/selectors';
 import { useAppSelector } from '../../stores/hooks';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
-import { NotificationReminderContext } from '../shared/useNotificationReminder';
+import { NotificationReminderContext } from '../common/useNotificationReminder';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** iOS can freeze if a modal is presented during a screen transition, which lasts this long. */

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { getResumeStep } from '../../models/sensorList';
 import type { Sensor } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
-import { useConfirmDialog } from '../shared/useConfirmDialog';
+import { useConfirmDialog } from '../common/useConfirmDialog';
 
 interface SensorActionsProps {
   sensor: Sensor;

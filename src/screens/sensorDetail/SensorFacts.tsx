@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { getHierarchyPath, indexHierarchyNodes } from '../../models/hierarchy';
 import type { Motor, Sensor } from '../../stores/api/generatedApi';
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 
 interface SensorFactsProps {
   sensor: Sensor;

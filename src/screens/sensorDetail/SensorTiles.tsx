@@ -9,9 +9,9 @@ import { getWifiState } from '../../models/wifiState';
 import type { Sensor } from '../../stores/api/generatedApi';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { useFormatters } from '../shared/useFormatters';
-import { useIsNarrow } from '../shared/useIsNarrow';
-import { ValueTile, ValueTileGrid } from '../shared/ValueTile';
+import { useFormatters } from '../common/useFormatters';
+import { useIsNarrow } from '../common/useIsNarrow';
+import { ValueTile, ValueTileGrid } from '../common/ValueTile';
 
 const DRAWING_WIDTH = 240;
 

@@ -3,7 +3,7 @@ import { PullToRefresh } from '../../components/PullToRefresh';
 import { RowGroupItem } from '../../components/RowGroupItem';
 import { useContentPadding } from '../../components/useContentPadding';
 import type { SensorListItem } from '../../models/sensorList';
-import { useFilteredListRef } from '../shared/useFilteredListRef';
+import { useFilteredListRef } from '../common/useFilteredListRef';
 import { SensorRow } from './SensorRow';
 
 /** In list heights: the visible one, and three on each side of it. */

@@ -13,10 +13,10 @@ import { getWifiState } from '../../models/wifiState';
 import { useIsPending } from '../../stores/writeQueue/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { useIsNarrow } from '../shared/useIsNarrow';
-import { useNow } from '../shared/useNow';
-import { useRowLabel } from '../shared/useRowLabel';
-import { WifiStateChip } from '../shared/WifiStateChip';
+import { useIsNarrow } from '../common/useIsNarrow';
+import { useNow } from '../common/useNow';
+import { useRowLabel } from '../common/useRowLabel';
+import { WifiStateChip } from '../common/WifiStateChip';
 
 type SensorRowProps = Omit<SensorListItem, 'searchText'>;
 

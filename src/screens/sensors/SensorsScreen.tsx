@@ -12,9 +12,9 @@ import { buildSensorListItems, searchSensorTabs, type SensorTab } from '../../mo
 import { useHierarchyNodes } from '../../stores/hierarchy/hooks';
 import { useMotors } from '../../stores/motors/hooks';
 import { useSensors } from '../../stores/sensors/hooks';
-import { DataPlaceholder } from '../shared/DataPlaceholder';
-import { SyncBar } from '../shared/SyncBar';
-import { useFormatters } from '../shared/useFormatters';
+import { DataPlaceholder } from '../common/DataPlaceholder';
+import { SyncBar } from '../common/SyncBar';
+import { useFormatters } from '../common/useFormatters';
 import { SensorList } from './SensorList';
 
 const TABS: readonly SensorTab[] = ['paired', 'unpaired'];

@@ -3,7 +3,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../localization/languages';
 import type { User, UserUpdate } from '../../stores/api/generatedApi';
 import { useSubmitWrite } from '../../stores/writeQueue/hooks';
-import { useFormatters } from '../shared/useFormatters';
+import { useFormatters } from '../common/useFormatters';
 import { SettingTitle } from './SettingTitle';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;

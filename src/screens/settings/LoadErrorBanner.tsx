@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import type { ApiError } from '../../services/http/apiError';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { useErrorMessage } from '../common/useErrorMessage';
 
 interface LoadErrorBannerProps {
   title: string;

@@ -3,8 +3,8 @@ import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useServices } from '../../services/ServicesContext';
-import { NotificationReminder } from '../shared/NotificationReminder';
-import { useNotificationReminder } from '../shared/useNotificationReminder';
+import { NotificationReminder } from '../common/NotificationReminder';
+import { useNotificationReminder } from '../common/useNotificationReminder';
 import { NotificationToggles } from './NotificationToggles';
 import { SettingTitle } from './SettingTitle';
 

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentUser } from '../../stores/account/hooks';
 import { spacing } from '../../theme/metrics';
-import { SyncBar } from '../shared/SyncBar';
+import { SyncBar } from '../common/SyncBar';
 import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
 import { LoadErrorBanner } from './LoadErrorBanner';

@@ -18,8 +18,8 @@ import { selectSessionAccount, selectSessionStatus } from '../../stores/session/
 import { signIn, type SignInFailure } from '../../stores/session/sessionThunks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/metrics';
-import { AuthFailureBanner } from '../shared/AuthFailureBanner';
-import { createEmailSchema, EMAIL_INPUT_PROPS } from '../shared/emailField';
+import { AuthFailureBanner } from '../common/AuthFailureBanner';
+import { createEmailSchema, EMAIL_INPUT_PROPS } from '../common/emailField';
 import { SignInHero } from './SignInHero';
 
 /** Keeps the Sign in button above the keyboard while the password is typed. */

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import type { Motor, Sensor } from '../../stores/api/generatedApi';
 import { useMotor } from '../../stores/motors/hooks';
 import { useSensor } from '../../stores/sensors/hooks';
-import { DataPlaceholder } from '../shared/DataPlaceholder';
+import { DataPlaceholder } from '../common/DataPlaceholder';
 import type { WizardNavigation } from './wizardRoutes';
 
 type RenderMotor = (motor: Motor) => ReactNode;

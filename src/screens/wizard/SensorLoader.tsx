@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Sensor } from '../../stores/api/generatedApi';
 import { useSensor } from '../../stores/sensors/hooks';
-import { DataPlaceholder } from '../shared/DataPlaceholder';
+import { DataPlaceholder } from '../common/DataPlaceholder';
 import { RemovedSensorState } from './RemovedSensorState';
 import { useWizardNavigation } from './useWizardNavigation';
 import { WizardLayout, type LayoutStep } from './WizardLayout';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Text } from '../../../components/Text';
-import { useFormatters } from '../../shared/useFormatters';
-import { useNow } from '../../shared/useNow';
+import { useFormatters } from '../../common/useFormatters';
+import { useNow } from '../../common/useNow';
 
 interface CaptureCaptionProps {
   takenAt: string;

@@ -8,7 +8,7 @@ import type { NumericRange } from '../../../models/chart/series';
 import { calculateOverallVelocity, type SpectrumSource } from '../../../models/chart/spectrum';
 import { convertFromMetric } from '../../../models/units';
 import { spacing } from '../../../theme/metrics';
-import { useFormatters } from '../../shared/useFormatters';
+import { useFormatters } from '../../common/useFormatters';
 import { formatRoundFrequency, formatSignificant } from './signalFormatters';
 
 interface OverallVelocityCardProps {

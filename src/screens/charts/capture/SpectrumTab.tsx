@@ -4,7 +4,7 @@ import { getOverallVelocityBand } from '../../../models/chart/spectrum';
 import { analyseSpectrum } from '../../../models/chart/spectrumAnalysis';
 import { centerViewport } from '../../../models/chart/viewport';
 import type { CachedCapture } from '../../../stores/charts/serialization';
-import { useFormatters } from '../../shared/useFormatters';
+import { useFormatters } from '../../common/useFormatters';
 import { ChartPage, type ChartPageHandle, type Refreshable } from '../ChartPage';
 import { CaptureCaption } from './CaptureCaption';
 import { OverallVelocityCard } from './OverallVelocityCard';

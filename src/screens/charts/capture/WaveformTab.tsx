@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/Text';
 import { analyseWaveform } from '../../../models/chart/waveform';
 import type { CachedCapture } from '../../../stores/charts/serialization';
-import { useFormatters } from '../../shared/useFormatters';
+import { useFormatters } from '../../common/useFormatters';
 import { ChartPage, type Refreshable } from '../ChartPage';
 import { StatisticsCard } from '../StatisticsCard';
 import { CaptureCaption } from './CaptureCaption';

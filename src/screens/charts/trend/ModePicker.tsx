@@ -4,7 +4,7 @@ import { Text } from '../../../components/Text';
 import type { TrendMode } from '../../../models/chart/trend';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { opacity, radius, sizes, spacing } from '../../../theme/metrics';
-import { useFormatters } from '../../shared/useFormatters';
+import { useFormatters } from '../../common/useFormatters';
 
 interface ModePickerProps {
   modes: TrendMode[];

@@ -4,7 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { findTrendModes, type TrendReading } from '../../../models/chart/trend';
 import { analyseTrend, type TrendAnalysis } from '../../../models/chart/trendAnalysis';
 import type { MotorTimeline } from '../../../stores/api/generatedApi';
-import { useFormatters } from '../../shared/useFormatters';
+import { useFormatters } from '../../common/useFormatters';
 import { ChartPage, type Refreshable } from '../ChartPage';
 import { StatisticsCard } from '../StatisticsCard';
 import { ModePicker } from './ModePicker';

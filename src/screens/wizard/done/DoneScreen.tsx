@@ -1,5 +1,5 @@
 import { LinkedMotorLoader } from '../LinkedMotorLoader';
-import { SyncBar } from '../../shared/SyncBar';
+import { SyncBar } from '../../common/SyncBar';
 import { SensorLoader } from '../SensorLoader';
 import { WizardLayout } from '../WizardLayout';
 import type { WizardScreenProps } from '../wizardRoutes';

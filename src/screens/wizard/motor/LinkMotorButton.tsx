@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import type { Motor } from '../../../stores/api/generatedApi';
-import { useConfirmDialog } from '../../shared/useConfirmDialog';
+import { useConfirmDialog } from '../../common/useConfirmDialog';
 
 interface LinkMotorButtonProps {
   motor: Motor | undefined;

@@ -12,8 +12,8 @@ import { normalizeForSearch } from '../../../models/textSearch';
 import type { Motor } from '../../../stores/api/generatedApi';
 import { useMotors } from '../../../stores/motors/hooks';
 import { spacing } from '../../../theme/metrics';
-import { useFormatters } from '../../shared/useFormatters';
-import { DataPlaceholder } from '../../shared/DataPlaceholder';
+import { useFormatters } from '../../common/useFormatters';
+import { DataPlaceholder } from '../../common/DataPlaceholder';
 import { useMotorPath } from '../useMotorPath';
 
 interface MotorSearchListProps {

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import type { WifiCredentials } from '../../../services/interfaces/wifi';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
-import { useIsNarrow } from '../../shared/useIsNarrow';
+import { useIsNarrow } from '../../common/useIsNarrow';
 import { StepHeading } from '../StepHeading';
 
 /** Colour separates the groups for typing; spaces would be copied with the passphrase. */

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import type { FacilityNetwork } from '../../../models/facilityNetwork';
 import type { Sensor } from '../../../stores/api/generatedApi';
 import type { WifiSetupState } from '../../../stores/commissioning/wifiSetupState';
-import { useConfirmDialog } from '../../shared/useConfirmDialog';
+import { useConfirmDialog } from '../../common/useConfirmDialog';
 import { useStepAdvance } from '../useStepAdvance';
 import { WizardLayout } from '../WizardLayout';
 import { useWifiSetup } from './useWifiSetup';

@@ -1,8 +1,8 @@
 import { configureStore, createSlice } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
-import { MIGRATIONS, PERSISTED_STATE_VERSION } from './migrations';
-import { persistSlice } from './persistSlice';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { MIGRATIONS, PERSISTED_STATE_VERSION } from '../../src/stores/persistence/migrations';
+import { persistSlice } from '../../src/stores/persistence/persistSlice';
 
 const STORAGE_KEY = 'rotorvia:notes';
 const notesSlice = createSlice({ name: 'notes', initialState: { notes: [] }, reducers: {} });

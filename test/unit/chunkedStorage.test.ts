@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
-import { createChunkedStorage } from './chunkedStorage';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { createChunkedStorage } from '../../src/services/storage/chunkedStorage';
 
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 const LONG_VALUE = '€'.repeat(1_200_000);

@@ -4,9 +4,9 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
-import { buildNativeError } from '../../../test/support/nativePlatform';
-import { createNativeKeychain } from './nativeKeychain';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { buildNativeError } from '../support/nativePlatform';
+import { createNativeKeychain } from '../../src/services/native/nativeKeychain';
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },

@@ -1,7 +1,7 @@
-import { createFakeKeychain } from '../../../dev/fakes/fakeKeychain';
-import { createMemoryStorage } from '../../../dev/fakes/memoryStorage';
-import { FAKE_API_URL, installFakeHttpAdapter } from '../../../test/support/fakeHttpAdapter';
-import { createServerPushGateway } from './serverPushGateway';
+import { createFakeKeychain } from '../../dev/fakes/fakeKeychain';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
+import { FAKE_API_URL, installFakeHttpAdapter } from '../support/fakeHttpAdapter';
+import { createServerPushGateway } from '../../src/services/push/serverPushGateway';
 
 const MESSAGE = { id: 'message', kind: 'fault' };
 const FIRST_RETRY_DELAY_MS = 1_000;
