@@ -136,7 +136,7 @@ describe('Alerts', () => {
     await phone.connectivity.setServerReachable(false);
     renderApp(phone);
     await openTab('Alerts');
-    await screen.findByText('Couldn’t load the alerts');
+    await screen.findByText("Couldn't load the alerts");
     const retryButton = screen.getByRole('button', { name: 'Retry' });
 
     await phone.connectivity.setServerReachable(true);

@@ -17,7 +17,7 @@ describe('condition', () => {
     ['silent', /^Condition unknown\./],
     ['repair', /^Not assessed\. Readings during a repair/],
     ['no_reading', /^No reading yet$/],
-    ['not_mounted', /^The sensor isn’t attached yet$/],
+    ['not_mounted', /^The sensor isn't attached yet$/],
     ['no_sensor', /^No sensor on this motor$/],
   ] as const)('explains the state %s', async (state, expectedText) => {
     await renderMotorDetail({ state });

@@ -56,7 +56,7 @@ describe('the notification reminder', () => {
 
     await pressButton('Enable');
 
-    await screen.findByText('Blocked in the phone’s settings');
+    await screen.findByText("Blocked in the phone's settings");
     expect(phone.permissions.getOpenedSettingsPages()).toEqual([]);
   });
 

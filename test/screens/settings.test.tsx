@@ -91,7 +91,7 @@ describe('Settings', () => {
   it.each([
     ['granted', 'Allowed'],
     ['denied', 'Not allowed'],
-    ['blocked', 'Blocked in the phone’s settings'],
+    ['blocked', "Blocked in the phone's settings"],
   ] as const)('shows a %s OS permission as "%s"', async (status, expectedText) => {
     await openSettings({}, { permissions: { notifications: status } });
 
@@ -126,7 +126,7 @@ describe('Sign out', () => {
   it('says how many unsent writes would be lost', async () => {
     await requestSignOutWithUnsentWrite();
 
-    expect(await screen.findByText(/^1 change hasn’t reached the server yet/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^1 change hasn't reached the server yet/)).toBeOnTheScreen();
   });
 
   it('keeps the sign-in and the write when the user declines', async () => {

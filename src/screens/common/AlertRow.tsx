@@ -61,7 +61,7 @@ export function AlertRow({ alert, variant = 'feed', onPress }: AlertRowProps) {
     >
       <IconBadge icon={SENSOR_ALERT_ICONS[alert.metric] ?? icon} tone={tone} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, !isFeed && styles.datedTitleLine]}>
           <Text
             variant="rowTitle"
             weight={isAcknowledged ? 'regular' : 'semiBold'}
@@ -106,18 +106,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.pressed },
   texts: { flex: 1, gap: spacing.xxs },
-  // The time wraps under a title that needs the full width.
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', columnGap: spacing.sm },
+  // On a narrow screen, a date beside the severity would break that word.
+  datedTitleLine: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
   timestamp: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginTop: spacing.xxs,
   },
   unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.primary },
 }));

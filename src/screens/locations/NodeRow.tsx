@@ -48,6 +48,7 @@ export function NodeRow({ row, onEdit, onAddChild }: NodeRowProps) {
         style={({ pressed }) => [
           styles.row,
           { paddingLeft: spacing.lg + depth * INDENT_PER_LEVEL },
+          childKind === null && styles.rowWithoutButton,
           pressed && styles.pressed,
         ]}
       >
@@ -89,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
   },
+  rowWithoutButton: { paddingRight: spacing.lg },
   pressed: { backgroundColor: colors.pressed },
   texts: { flex: 1 },
   addButton: { marginRight: spacing.xs },
