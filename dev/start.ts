@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
 import concurrently from 'concurrently';
+import waitOn from 'wait-on';
 import { getLoopbackUrl, LOOPBACK_HOST } from './backend/loopback';
 import {
   assertPortIsFree,
@@ -59,6 +60,10 @@ function startBundlers(ports: { metro: number; preview: number }) {
   };
 }
 
+function waitForBundlers(ports: number[]): Promise<void> {
+  return waitOn({ resources: ports.map((port) => `tcp:${LOOPBACK_HOST}:${port}`) });
+}
+
 function printSummary(addresses: BackendAddresses, bundlerUrls: Record<string, string>): void {
   const urls = { ...bundlerUrls, Server: addresses.apiUrl, 'Mail inbox': addresses.inboxUrl };
   const formatRow = (label: string, value: string) => `  ${label.padEnd(12)}${value}`;
@@ -96,10 +101,14 @@ async function runDevelopment({ capture, portOffset, backendOnly }: StartOptions
     Preview: getLoopbackUrl(bundlerPorts.preview) + previewQuery,
     Metro: getLoopbackUrl(bundlerPorts.metro),
   };
+  // Printed last, so that the bundlers' banners do not scroll it away.
+  if (!backendOnly) await Promise.race([waitForBundlers(Object.values(bundlerPorts)), stopRequest]);
   printSummary(backend.addresses, backendOnly ? {} : bundlerUrls);
 
   await stopRequest;
   await Promise.all([stopBundlers?.(), backend.stop()]);
+  // waitOn cannot be cancelled, and would keep polling after an early Ctrl-C.
+  process.exit();
 }
 
 program
